@@ -1,0 +1,15 @@
+import { sql } from 'drizzle-orm';
+import type { ExpoSQLiteDatabase } from 'drizzle-orm/expo-sqlite';
+import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
+
+import type { Database } from '@/shared/types/dependencies';
+
+import migrations from './migrations/migrations';
+
+/** Applies the pending migrations in one transaction. A failure leaves the database unchanged. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  // With foreign keys on, a migration that rebuilds a table would cascade-delete its child rows.
+  database.run(sql`pragma foreign_keys = off`);
+  await migrate(database as ExpoSQLiteDatabase, migrations);
+  database.run(sql`pragma foreign_keys = on`);
+}

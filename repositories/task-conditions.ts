@@ -1,0 +1,44 @@
+// The filters and sort orders that task queries share.
+import { and, desc, eq, gte, isNotNull, isNull, lt, sql, type SQL } from 'drizzle-orm';
+
+import type { DateRange } from '@/shared/types/time';
+import { addDays, toInstant } from '@/shared/utils/dates';
+
+import { tasks } from './schema';
+
+export const IS_OPEN = isNull(tasks.completedAt);
+
+export const IS_COMPLETED = isNotNull(tasks.completedAt);
+
+/**
+ * Open, and in a project and workspace that are not archived. The unary plus keeps SQLite from
+ * choosing the project index for this term in place of an index that matches the sort order.
+ */
+export const IS_ACTIVE = sql`${IS_OPEN} and +${tasks.projectId} in (
+  select p.id from projects p join workspaces w on w.id = p.workspace_id
+  where not p.archived and not w.archived)`;
+
+/** A `workspaceId` of null matches every workspace. */
+export function isInWorkspace(workspaceId: string | null): SQL | undefined {
+  return workspaceId === null ? undefined : eq(tasks.workspaceId, workspaceId);
+}
+
+export function isCompletedWithin({ startDate, endDate }: DateRange): SQL | undefined {
+  return and(
+    gte(tasks.completedAt, toInstant(startDate)),
+    lt(tasks.completedAt, toInstant(addDays(endDate, 1))),
+  );
+}
+
+/** 0 is the highest priority. */
+export const PRIORITY_RANK = sql`case ${tasks.priority} when 'high' then 0 when 'medium' then 1 when 'low' then 2 else 3 end`;
+
+export const BY_SCHEDULE = [
+  sql`${tasks.dueDate} nulls last`,
+  sql`${tasks.dueTime} nulls last`,
+  PRIORITY_RANK,
+  sql`${tasks.createdAt}`,
+  sql`${tasks.keyNumber}`,
+];
+
+export const BY_NEWEST_COMPLETION = [desc(tasks.completedAt)];

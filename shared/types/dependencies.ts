@@ -1,0 +1,31 @@
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+
+export type Database = BaseSQLiteDatabase<'sync', unknown>;
+
+export interface Clock {
+  getNow: () => Date;
+  /** The IANA name of the device's current time zone. */
+  getTimeZone: () => string;
+}
+
+export interface DeviceLocale {
+  /** 0 is Sunday. */
+  getWeekStart: () => number;
+  uses24HourClock: () => boolean;
+}
+
+export interface Logger {
+  logError: (message: string, error: unknown) => void;
+}
+
+/** Everything that the app needs from the device. Each entry point supplies an implementation. */
+export interface Dependencies {
+  database: Database;
+  clock: Clock;
+  createUuid: () => string;
+  deviceLocale: DeviceLocale;
+  logger: Logger;
+  /** Restarts the JavaScript runtime. */
+  reloadApp: () => Promise<void>;
+  setRootViewColor: (color: string) => Promise<void>;
+}

@@ -1,0 +1,23 @@
+import type { Clock, Dependencies } from '@/shared/types/dependencies';
+
+export interface FakeAdapters<ClockType extends Clock> extends Omit<Dependencies, 'database'> {
+  clock: ClockType;
+  /** The messages passed to `logger.logError`. */
+  loggedErrors: string[];
+}
+
+export function createFakeAdapters<ClockType extends Clock>(
+  clock: ClockType,
+): FakeAdapters<ClockType> {
+  const loggedErrors: string[] = [];
+  let uuidCount = 0;
+  return {
+    clock,
+    createUuid: () => `id-${String((uuidCount += 1)).padStart(6, '0')}`,
+    deviceLocale: { getWeekStart: () => 1, uses24HourClock: () => true },
+    logger: { logError: (message) => loggedErrors.push(message) },
+    loggedErrors,
+    reloadApp: () => Promise.resolve(),
+    setRootViewColor: () => Promise.resolve(),
+  };
+}

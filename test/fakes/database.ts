@@ -1,0 +1,17 @@
+import { drizzle } from 'drizzle-orm/sql-js';
+import type { Database as SqlJsDatabase } from 'sql.js';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
+
+import type { Database } from '@/shared/types/dependencies';
+
+export interface MemoryDatabase {
+  database: Database;
+  connection: SqlJsDatabase;
+}
+
+/** Opens real SQLite, compiled to WebAssembly, on `fileBytes` or on an empty file. */
+export async function openMemoryDatabase(fileBytes?: Uint8Array): Promise<MemoryDatabase> {
+  const sqlJs = await initSqlJs();
+  const connection = new sqlJs.Database(fileBytes);
+  return { database: drizzle(connection), connection };
+}
