@@ -1,0 +1,53 @@
+import { useEffect, useState } from 'react';
+
+import { useRunMutation } from '@/features/common/hooks/useRunMutation';
+import { useSettings } from '@/features/common/hooks/useSettings';
+import { carryOverTasks } from '@/services/tasks/carry-over.service';
+import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
+import { useToday } from '@/shared/hooks/useClock';
+import { useDependencies } from '@/shared/hooks/useDependencies';
+import { useTheme } from '@/shared/hooks/useTheme';
+import { useTimeout } from '@/shared/hooks/useTimeout';
+
+/** Runs the work that belongs to the app as a whole and not to a screen. */
+export function Lifecycle(): null {
+  useCarryOver();
+  useTimeZoneReload();
+  useRootViewBackground();
+  return null;
+}
+
+function useCarryOver(): void {
+  const runMutation = useRunMutation();
+  const today = useToday();
+  const hasDateChanged = useSettings().lastRolloverDate !== today;
+
+  useTimeout(() => runMutation(carryOverTasks), hasDateChanged ? 0 : null, today);
+  useAppStateChange((isActive) => {
+    if (isActive) runMutation(carryOverTasks);
+  });
+}
+
+/** Hermes caches the UTC offset, so `Date` follows a new time zone only after a restart. */
+function useTimeZoneReload(): void {
+  const { clock, logger, reloadApp } = useDependencies();
+  const [launchTimeZone] = useState(clock.getTimeZone);
+
+  useAppStateChange((isActive) => {
+    if (isActive && clock.getTimeZone() !== launchTimeZone) {
+      reloadApp().catch((error: unknown) => logger.logError('reloadApp failed', error));
+    }
+  });
+}
+
+/** The native root view shows during screen transitions and behind the keyboard. */
+function useRootViewBackground(): void {
+  const { logger, setRootViewColor } = useDependencies();
+  const { background } = useTheme().colors;
+
+  useEffect(() => {
+    setRootViewColor(background).catch((error: unknown) =>
+      logger.logError('setRootViewColor failed', error),
+    );
+  }, [background, logger, setRootViewColor]);
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Toaster } from 'sonner-native';
+
+import { ERROR_TOASTER_ID } from '@/shared/components/overlays/toast';
+import { sizes, spacing } from '@/shared/theme/tokens';
+
+import { TAB_BAR_HEIGHT } from './TabBar';
+
+const FOOTER_HEIGHT = 68;
+
+interface ToastHostProps {
+  stackRouteName: string;
+}
+
+/** Shows confirmations above the bottom controls of the current screen, and below sheets. */
+export function ToastHost({ stackRouteName }: ToastHostProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const controlHeights: Record<string, number> = {
+    Tabs: TAB_BAR_HEIGHT + spacing.lg + sizes.floatingButton,
+    TaskDetail: FOOTER_HEIGHT,
+  };
+  const offset =
+    Math.max(insets.bottom, spacing.sm) + (controlHeights[stackRouteName] ?? 0) + spacing.md;
+
+  return (
+    <Toaster
+      position="bottom-center"
+      offset={offset}
+      gap={spacing.sm}
+      visibleToasts={2}
+      swipeToDismissDirection="left"
+      fullWindowOverlay={false}
+    />
+  );
+}
+
+/** Shows errors at the top, where neither a sheet nor the keyboard hides them. */
+export function ErrorToastHost(): ReactElement {
+  return (
+    <Toaster
+      id={ERROR_TOASTER_ID}
+      position="top-center"
+      visibleToasts={1}
+      fullWindowOverlay={false}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import type { IconName } from '@/shared/components/Icon';
+import { showToastMessage } from '@/shared/components/overlays/toast';
+
+import { useRunMutation, type Write } from './useRunMutation';
+
+type ShowUndoToast = (icon: IconName, message: string, undo: Write<unknown>) => void;
+
+export function useUndoToast(): ShowUndoToast {
+  const runMutation = useRunMutation();
+  return (icon, message, undo) =>
+    showToastMessage({
+      icon,
+      message,
+      action: { label: 'Undo', onPress: () => runMutation(undo) },
+    });
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Sortable from 'react-native-sortables';
+
+import { useRunMutation } from '@/features/common/hooks/useRunMutation';
+import { reorderSubtasks } from '@/services/tasks/subtask.service';
+import type { TaskDetail } from '@/services/tasks/task-detail.service';
+import { ProportionBar } from '@/shared/components/ProportionBar';
+import { Section } from '@/shared/components/Section';
+import { Text } from '@/shared/components/Text';
+import { layout } from '@/shared/theme/layout';
+
+import { NewSubtaskRow } from './NewSubtaskRow';
+import { SubtaskRow } from './SubtaskRow';
+
+interface SubtaskSectionProps {
+  task: TaskDetail;
+}
+
+export function SubtaskSection({ task }: SubtaskSectionProps): ReactElement {
+  const runMutation = useRunMutation();
+  const { subtasks, subtaskCount, doneSubtaskCount } = task;
+
+  const moveSubtask = (subtaskId: string, targetIndex: number): void => {
+    const otherIds = subtasks.map(({ id }) => id).filter((id) => id !== subtaskId);
+    runMutation((dependencies) =>
+      reorderSubtasks(dependencies, otherIds.toSpliced(Math.max(0, targetIndex), 0, subtaskId)),
+    );
+  };
+
+  return (
+    <Section
+      title="Subtasks"
+      accessory={
+        subtaskCount > 0 && (
+          <>
+            <Text
+              variant="overline"
+              isMuted
+              isTabular
+            >{`${doneSubtaskCount}/${subtaskCount}`}</Text>
+            <ProportionBar fraction={doneSubtaskCount / subtaskCount} style={layout.fill} />
+          </>
+        )
+      }
+    >
+      <View>
+        {subtaskCount > 0 && (
+          <Sortable.Grid
+            data={subtasks}
+            customHandle
+            dragActivationDelay={0}
+            activeItemScale={1.02}
+            overDrag="vertical"
+            itemEntering={null}
+            itemExiting={null}
+            renderItem={({ item, index }) => (
+              <SubtaskRow
+                subtask={item}
+                onMove={(offset) => moveSubtask(item.id, index + offset)}
+              />
+            )}
+            onDragEnd={({ key, toIndex }) => moveSubtask(key, toIndex)}
+          />
+        )}
+        <NewSubtaskRow taskId={task.id} />
+      </View>
+    </Section>
+  );
+}

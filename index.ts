@@ -1,0 +1,26 @@
+import { registerRootComponent, reloadAppAsync, uuid } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { createElement } from 'react';
+
+import { App } from '@/app/App';
+import { clock } from '@/platform/clock';
+import { openDatabase } from '@/platform/database';
+import { deviceLocale } from '@/platform/device-locale';
+import { logger } from '@/platform/logger';
+import type { Dependencies } from '@/shared/types/dependencies';
+
+const adapters: Omit<Dependencies, 'database'> = {
+  clock,
+  createUuid: () => uuid.v4(),
+  deviceLocale,
+  logger,
+  reloadApp: () => reloadAppAsync(),
+  setRootViewColor: setBackgroundColorAsync,
+};
+
+preventAutoHideAsync().catch((error: unknown) =>
+  logger.logError('preventAutoHideAsync failed', error),
+);
+
+registerRootComponent(() => createElement(App, { adapters, openDatabase }));
