@@ -1,0 +1,37 @@
+import { TextInput } from 'react-native';
+
+// Phone inputs have no focus ring, and multi-line ones grow with their text.
+const INPUT_CSS = `
+  input, textarea { outline: none; }
+  textarea { field-sizing: content; }
+  * { scrollbar-width: none; }
+`;
+
+/** Makes react-native-web behave as React Native does where the app depends on it. */
+export function applyBrowserShims(): void {
+  const style = document.createElement('style');
+  style.textContent = INPUT_CSS;
+  document.head.append(style);
+
+  // The bottom sheet calls this on blur.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+
+  // A browser scrolls a clipped container to a focused input, which displaces an opening sheet.
+  const focusElement = HTMLElement.prototype.focus;
+  HTMLElement.prototype.focus = function focusWithoutScrolling(): void {
+    focusElement.call(this, { preventScroll: true });
+  };
+
+  document.addEventListener('keydown', handleDoneKey, { capture: true });
+}
+
+/** react-native-web ignores `submitBehavior`, so Enter would add a line to a title. */
+function handleDoneKey(event: KeyboardEvent): void {
+  const { key, target } = event;
+  if (key !== 'Enter' || !(target instanceof HTMLTextAreaElement) || target.enterKeyHint !== 'done')
+    return;
+
+  event.preventDefault();
+  target.blur();
+  document.querySelector<HTMLElement>('[aria-label="Add"]')?.click();
+}
