@@ -1,4 +1,5 @@
 import { registerRootComponent, reloadAppAsync, uuid } from 'expo';
+import { openSettings } from 'expo-linking';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createElement } from 'react';
@@ -8,6 +9,7 @@ import { clock } from '@/platform/clock';
 import { openDatabase } from '@/platform/database';
 import { deviceLocale } from '@/platform/device-locale';
 import { logger } from '@/platform/logger';
+import { createNotifier } from '@/platform/notifier';
 import type { Dependencies } from '@/shared/types/dependencies';
 
 const adapters: Omit<Dependencies, 'database'> = {
@@ -15,6 +17,8 @@ const adapters: Omit<Dependencies, 'database'> = {
   createUuid: () => uuid.v4(),
   deviceLocale,
   logger,
+  notifier: createNotifier(clock),
+  openSystemSettings: openSettings,
   reloadApp: () => reloadAppAsync(),
   setRootViewColor: setBackgroundColorAsync,
 };

@@ -1,7 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
+import { NotificationSchedulerContext } from '@/features/common/hooks/useNotificationScheduler';
 import { useSettings } from '@/features/common/hooks/useSettings';
+import { NotificationScheduler } from '@/services/notifications/notification-scheduler';
 import { DependenciesContext } from '@/shared/hooks/useDependencies';
 import type { Dependencies } from '@/shared/types/dependencies';
 
@@ -16,13 +18,19 @@ interface LaunchedAppProps {
 
 /** The app once its database is open. */
 export function LaunchedApp({ dependencies }: LaunchedAppProps): ReactElement {
-  const [queryClient] = useState(() => createQueryClient(dependencies));
+  const [scheduler] = useState(() => new NotificationScheduler(dependencies));
+  const [queryClient] = useState(() => createQueryClient(dependencies, scheduler));
+
+  useEffect(() => scheduler.syncNotifications({ canPrompt: false }), [scheduler]);
+
   return (
     <DependenciesContext value={dependencies}>
       <QueryClientProvider client={queryClient}>
-        <ClockProvider>
-          <ThemedNavigation />
-        </ClockProvider>
+        <NotificationSchedulerContext value={scheduler}>
+          <ClockProvider>
+            <ThemedNavigation />
+          </ClockProvider>
+        </NotificationSchedulerContext>
       </QueryClientProvider>
     </DependenciesContext>
   );

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useRunMutation } from '@/features/common/hooks/useRunMutation';
 import { useSettings } from '@/features/common/hooks/useSettings';
+import { usePhaseCompletion } from '@/features/focus/hooks/usePhaseCompletion';
 import { carryOverTasks } from '@/services/tasks/carry-over.service';
 import { useAppStateChange } from '@/shared/hooks/useAppStateChange';
 import { useToday } from '@/shared/hooks/useClock';
@@ -9,9 +10,14 @@ import { useDependencies } from '@/shared/hooks/useDependencies';
 import { useTheme } from '@/shared/hooks/useTheme';
 import { useTimeout } from '@/shared/hooks/useTimeout';
 
+import { useExactAlarmPrompt, useNotificationTaps } from './useNotificationEvents';
+
 /** Runs the work that belongs to the app as a whole and not to a screen. */
 export function Lifecycle(): null {
   useCarryOver();
+  usePhaseCompletion();
+  useNotificationTaps();
+  useExactAlarmPrompt();
   useTimeZoneReload();
   useRootViewBackground();
   return null;
@@ -22,9 +28,12 @@ function useCarryOver(): void {
   const today = useToday();
   const hasDateChanged = useSettings().lastRolloverDate !== today;
 
-  useTimeout(() => runMutation(carryOverTasks), hasDateChanged ? 0 : null, today);
+  // Like every write, this also syncs notifications.
+  const runCarryOver = (): void => runMutation(carryOverTasks, { isAutomatic: true });
+
+  useTimeout(runCarryOver, hasDateChanged ? 0 : null, today);
   useAppStateChange((isActive) => {
-    if (isActive) runMutation(carryOverTasks);
+    if (isActive) runCarryOver();
   });
 }
 

@@ -1,9 +1,11 @@
-import { desc, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Database } from '@/shared/types/dependencies';
-import type { FocusSession } from '@/shared/types/focus';
+import type { FocusSession, SessionTiming } from '@/shared/types/focus';
+import type { DateRange } from '@/shared/types/time';
 
 import { focusSessions } from './schema';
+import { isInstantWithin } from './task-conditions';
 
 /** Newest first. */
 export function selectTaskSessions(database: Database, taskId: string): FocusSession[] {
@@ -12,6 +14,36 @@ export function selectTaskSessions(database: Database, taskId: string): FocusSes
     .from(focusSessions)
     .where(eq(focusSessions.taskId, taskId))
     .orderBy(desc(focusSessions.startedAt))
+    .all();
+}
+
+export function findLatestSession(database: Database): FocusSession | undefined {
+  return database
+    .select()
+    .from(focusSessions)
+    .orderBy(desc(focusSessions.startedAt))
+    .limit(1)
+    .get();
+}
+
+/** Returns the timing of the focus phases that started in `range`. */
+export function selectFocusPeriods(
+  database: Database,
+  workspaceId: string | null,
+  range: DateRange,
+): SessionTiming[] {
+  const { startedAt, endedAt, pausedTotalSeconds } = focusSessions;
+  const hasTaskInWorkspace = sql`exists (select 1 from tasks t where t.id = ${focusSessions.taskId} and t.workspace_id = ${workspaceId})`;
+  return database
+    .select({ startedAt, endedAt, pausedTotalSeconds })
+    .from(focusSessions)
+    .where(
+      and(
+        isInstantWithin(startedAt, range),
+        eq(focusSessions.phase, 'focus'),
+        workspaceId === null ? undefined : hasTaskInWorkspace,
+      ),
+    )
     .all();
 }
 

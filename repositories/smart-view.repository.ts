@@ -2,7 +2,7 @@ import { and, between, count, isNotNull, lte, sql, type SQL } from 'drizzle-orm'
 
 import type { Database } from '@/shared/types/dependencies';
 import type { SmartView, TaskSummary } from '@/shared/types/task';
-import type { DateRange, LocalDate } from '@/shared/types/time';
+import type { DateRange, LocalDate, LocalTime } from '@/shared/types/time';
 import { addDays } from '@/shared/utils/dates';
 
 import { tasks } from './schema';
@@ -13,6 +13,7 @@ import {
   IS_COMPLETED,
   isCompletedWithin,
   isInWorkspace,
+  PRIORITY_RANK,
 } from './task-conditions';
 import { selectTaskSummaries } from './task-summary.repository';
 import { countTasks } from './task.repository';
@@ -53,6 +54,20 @@ export function selectViewTasks(
     order: VIEW_ORDERS[filter.view],
     limit,
   });
+}
+
+/** Returns the view's next timed task from `time`, else its highest-priority task. */
+export function findNextViewTask(
+  database: Database,
+  filter: SmartViewFilter,
+  time: LocalTime,
+): TaskSummary | undefined {
+  const upcomingTime = sql`case when ${tasks.dueTime} >= ${time} then ${tasks.dueTime} end nulls last`;
+  return selectTaskSummaries(database, {
+    condition: isInView(filter),
+    order: [upcomingTime, PRIORITY_RANK, ...VIEW_ORDERS[filter.view]],
+    limit: 1,
+  })[0];
 }
 
 export function countViewTasks(database: Database, filter: SmartViewFilter): number {

@@ -1,5 +1,5 @@
 // The filters and sort orders that task queries share.
-import { and, desc, eq, gte, isNotNull, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, isNotNull, isNull, lt, sql, type Column, type SQL } from 'drizzle-orm';
 
 import type { DateRange } from '@/shared/types/time';
 import { addDays, toInstant } from '@/shared/utils/dates';
@@ -23,11 +23,16 @@ export function isInWorkspace(workspaceId: string | null): SQL | undefined {
   return workspaceId === null ? undefined : eq(tasks.workspaceId, workspaceId);
 }
 
-export function isCompletedWithin({ startDate, endDate }: DateRange): SQL | undefined {
-  return and(
-    gte(tasks.completedAt, toInstant(startDate)),
-    lt(tasks.completedAt, toInstant(addDays(endDate, 1))),
-  );
+/** Matches an instant that falls on one of the local days of the range. */
+export function isInstantWithin(
+  column: Column,
+  { startDate, endDate }: DateRange,
+): SQL | undefined {
+  return and(gte(column, toInstant(startDate)), lt(column, toInstant(addDays(endDate, 1))));
+}
+
+export function isCompletedWithin(range: DateRange): SQL | undefined {
+  return isInstantWithin(tasks.completedAt, range);
 }
 
 /** 0 is the highest priority. */

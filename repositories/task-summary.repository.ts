@@ -5,6 +5,9 @@ import type { TaskSummary } from '@/shared/types/task';
 
 import { projects, tasks, workspaces } from './schema';
 
+/** Requires a join with `workspaces`. */
+export const TASK_KEY = sql<string>`${workspaces.prefix} || '-' || ${tasks.keyNumber}`;
+
 const summaryColumns = {
   id: tasks.id,
   workspaceId: tasks.workspaceId,
@@ -18,7 +21,7 @@ const summaryColumns = {
   repeat: tasks.repeat,
   completedAt: tasks.completedAt,
   boardOrder: tasks.boardOrder,
-  key: sql<string>`${workspaces.prefix} || '-' || ${tasks.keyNumber}`,
+  key: TASK_KEY,
   workspaceColor: workspaces.color,
   projectName: projects.name,
   isInInbox: projects.isInbox,

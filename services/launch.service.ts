@@ -1,7 +1,9 @@
 import { migrateDatabase } from '@/repositories/migrate';
 import { hasSettings, insertSettings } from '@/repositories/settings.repository';
+import { upsertTimer } from '@/repositories/timer.repository';
 import { runTransaction } from '@/repositories/transaction';
 import type { Dependencies } from '@/shared/types/dependencies';
+import { INITIAL_TIMER } from '@/shared/types/focus';
 import { DEFAULT_THEME_SETTINGS } from '@/shared/types/settings';
 import { toLocalDate } from '@/shared/utils/dates';
 
@@ -24,6 +26,7 @@ export function createInitialData(dependencies: Dependencies): void {
       prefix: 'PER',
       color: 'green',
     });
+    upsertTimer(database, INITIAL_TIMER, null);
     insertSettings(database, {
       ...DEFAULT_THEME_SETTINGS,
       focusMin: 25,

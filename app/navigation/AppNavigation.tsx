@@ -1,8 +1,9 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 
 import { Lifecycle } from '@/app/Lifecycle';
+import { HabitDetailScreen } from '@/features/habits/HabitDetailScreen';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { TaskDetailScreen } from '@/features/tasks/TaskDetailScreen';
 import { ProjectsAndLabelsScreen } from '@/features/workspaces/ProjectsAndLabelsScreen';
@@ -20,23 +21,33 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function AppNavigation(): ReactElement {
   const theme = useTheme();
-  const [stackRouteName, setStackRouteName] = useState('Tabs');
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  // Undefined until navigation is ready.
+  const [routeName, setRouteName] = useState<string>();
+  const readRouteName = (): void => setRouteName(navigationRef.getCurrentRoute()?.name);
 
   return (
     <NavigationContainer
       theme={createNavigationTheme(theme)}
-      onStateChange={(state) => setStackRouteName(state?.routes[state.index]?.name ?? 'Tabs')}
+      ref={navigationRef}
+      onReady={readRouteName}
+      onStateChange={readRouteName}
     >
       <OverlayProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+          <Stack.Screen
+            name="TaskDetail"
+            component={TaskDetailScreen}
+            getId={({ params }) => params.taskId}
+          />
+          <Stack.Screen name="HabitDetail" component={HabitDetailScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Workspaces" component={WorkspacesScreen} />
           <Stack.Screen name="ProjectsAndLabels" component={ProjectsAndLabelsScreen} />
         </Stack.Navigator>
-        <Lifecycle />
-        <ToastHost stackRouteName={stackRouteName} />
+        <ToastHost routeName={routeName} />
+        {routeName !== undefined && <Lifecycle />}
       </OverlayProvider>
       <ErrorToastHost />
     </NavigationContainer>

@@ -15,6 +15,8 @@ export const TAB_BAR_HEIGHT = 52;
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Tasks: 'check-circle',
+  Focus: 'target',
+  Habits: 'repeat',
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {

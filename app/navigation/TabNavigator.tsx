@@ -1,6 +1,9 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { FocusScreen } from '@/features/focus/FocusScreen';
+import { TimerBar } from '@/features/focus/TimerBar';
+import { HabitsScreen } from '@/features/habits/HabitsScreen';
 import { TasksScreen } from '@/features/tasks/TasksScreen';
 import type { TabParamList } from '@/shared/types/navigation';
 
@@ -14,9 +17,23 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={renderScreenLayout}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={renderBottomBars}
     >
       <Tab.Screen name="Tasks" component={TasksScreen} />
+      <Tab.Screen name="Focus" component={FocusScreen} />
+      <Tab.Screen name="Habits" component={HabitsScreen} />
     </Tab.Navigator>
+  );
+}
+
+function renderBottomBars(props: BottomTabBarProps): ReactElement {
+  const { state, navigation } = props;
+  return (
+    <>
+      {state.routeNames[state.index] !== 'Focus' && (
+        <TimerBar onPress={() => navigation.navigate('Focus')} />
+      )}
+      <TabBar {...props} />
+    </>
   );
 }

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
+import { useTimer } from '@/features/common/hooks/useTimer';
+import { TIMER_BAR_HEIGHT } from '@/features/focus/TimerBar';
 import { ERROR_TOASTER_ID } from '@/shared/components/overlays/toast';
 import { sizes, spacing } from '@/shared/theme/tokens';
 
@@ -10,18 +12,26 @@ import { TAB_BAR_HEIGHT } from './TabBar';
 const FOOTER_HEIGHT = 68;
 
 interface ToastHostProps {
-  stackRouteName: string;
+  routeName: string | undefined;
 }
 
 /** Shows confirmations above the bottom controls of the current screen, and below sheets. */
-export function ToastHost({ stackRouteName }: ToastHostProps): ReactElement {
+export function ToastHost({ routeName = 'Tasks' }: ToastHostProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const hasTimerBar = useTimer().timer.status !== 'idle';
+  const barsHeight = TAB_BAR_HEIGHT + (hasTimerBar ? TIMER_BAR_HEIGHT : 0);
+  const barsAndButtonHeight = barsHeight + spacing.lg + sizes.floatingButton;
   const controlHeights: Record<string, number> = {
-    Tabs: TAB_BAR_HEIGHT + spacing.lg + sizes.floatingButton,
+    Tasks: barsAndButtonHeight,
+    Board: barsHeight,
+    Calendar: barsAndButtonHeight,
+    Focus: TAB_BAR_HEIGHT,
+    Habits: barsAndButtonHeight,
+    Reports: barsHeight,
     TaskDetail: FOOTER_HEIGHT,
   };
   const offset =
-    Math.max(insets.bottom, spacing.sm) + (controlHeights[stackRouteName] ?? 0) + spacing.md;
+    Math.max(insets.bottom, spacing.sm) + (controlHeights[routeName] ?? 0) + spacing.md;
 
   return (
     <Toaster

@@ -7,10 +7,16 @@ const INPUT_CSS = `
   * { scrollbar-width: none; }
 `;
 
+// On the web, gesture-handler disables touch scrolling over every view that has a gesture.
+const GESTURE_CSS = `
+  [data-testid^='swipe-'] { touch-action: pan-y !important; }
+  [data-testid='board'] { touch-action: pan-x pan-y !important; }
+`;
+
 /** Makes react-native-web behave as React Native does where the app depends on it. */
 export function applyBrowserShims(): void {
   const style = document.createElement('style');
-  style.textContent = INPUT_CSS;
+  style.textContent = INPUT_CSS + GESTURE_CSS;
   document.head.append(style);
 
   // The bottom sheet calls this on blur.
@@ -23,6 +29,12 @@ export function applyBrowserShims(): void {
   };
 
   document.addEventListener('keydown', handleDoneKey, { capture: true });
+  document.addEventListener('touchmove', preventScrollDuringDrag, { passive: false });
+}
+
+/** A browser would start to scroll and cancel the drag; a phone lets the active gesture win. */
+function preventScrollDuringDrag(event: TouchEvent): void {
+  if (document.querySelector('[data-testid="dragged-card"]')) event.preventDefault();
 }
 
 /** react-native-web ignores `submitBehavior`, so Enter would add a line to a title. */

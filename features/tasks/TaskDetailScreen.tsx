@@ -1,9 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import { PermissionBanner } from '@/features/common/components/PermissionBanner';
+import { useSettings } from '@/features/common/hooks/useSettings';
 import { getTaskDetail, type TaskDetail } from '@/services/tasks/task-detail.service';
 import { Button } from '@/shared/components/Button';
 import { StackScreen } from '@/shared/components/StackScreen';
 import { Text } from '@/shared/components/Text';
+import { useCloseWhenDeleted } from '@/shared/hooks/useCloseWhenDeleted';
 import { useServiceQuery } from '@/shared/hooks/useServiceQuery';
 import { useTheme } from '@/shared/hooks/useTheme';
 import type { RootScreenProps } from '@/shared/types/navigation';
@@ -18,30 +21,25 @@ import { TaskProperties } from './components/detail/TaskProperties';
 import { TimeLogSection } from './components/detail/TimeLogSection';
 import { useTaskActions } from './hooks/useTaskActions';
 
-export function TaskDetailScreen({
-  route,
-  navigation,
-}: RootScreenProps<'TaskDetail'>): ReactElement | null {
+export function TaskDetailScreen({ route }: RootScreenProps<'TaskDetail'>): ReactElement | null {
   const { colors } = useTheme();
   const { confirmTaskDeletion } = useTaskActions();
   const task = useServiceQuery('taskDetail', getTaskDetail, route.params.taskId);
-  const isDeleted = task === null;
+  const { taskRemindersEnabled } = useSettings();
+  useCloseWhenDeleted(task === null);
+  if (task === null) return null;
 
-  useEffect(() => {
-    if (isDeleted) navigation.goBack();
-  }, [isDeleted, navigation]);
-
-  if (isDeleted) return null;
+  const hasReminder = taskRemindersEnabled && task.dueTime !== null && task.status !== 'done';
 
   return (
     <StackScreen
-      key={task.id}
       title={task.key}
       titleColor={colors.swatches[task.workspaceColor]}
       footer={<TaskFooter task={task} />}
     >
       <TaskHeading task={task} />
       <TaskProperties task={task} />
+      {hasReminder && <PermissionBanner />}
       <SubtaskSection task={task} />
       {task.timeLogs.length > 0 && <TimeLogSection task={task} />}
       {task.focusSessions.length > 0 && <FocusSessionSection sessions={task.focusSessions} />}

@@ -18,6 +18,7 @@ import type { SmartView, TaskSummary } from '@/shared/types/task';
 
 import { TaskList, type TaskListItem } from './components/list/TaskList';
 import { TASKS_HEADER_HEIGHT, TasksHeader } from './components/TasksHeader';
+import { UpNextCard } from './components/UpNextCard';
 import { VIEW_PILLS_HEIGHT, ViewPills } from './components/ViewPills';
 import { formatViewSubtitle, getEmptyViewContent, VIEW_NAMES } from './view-text';
 
@@ -62,12 +63,14 @@ export function TasksScreen(): ReactElement {
         groups={page.groups}
         isDateImplied={view === 'today' || view === 'next7Days'}
         header={
-          <View style={{ paddingBottom: VIEW_PILLS_HEIGHT }}>
+          <View>
             <TasksHeader
               title={VIEW_NAMES[view]}
               subtitle={formatViewSubtitle(view, page.totalCount, overview)}
               onHeightChange={setHeaderHeight}
             />
+            <View style={{ height: VIEW_PILLS_HEIGHT }} />
+            {view === 'today' && <UpNextCard workspaceId={workspaceId} />}
           </View>
         }
         emptyView={

@@ -27,7 +27,6 @@ CREATE TABLE `timer_state` (
 	`planned_seconds` integer,
 	`started_at` text,
 	`phase_ends_at` text,
-	`paused_at` text,
 	`paused_total_seconds` integer NOT NULL,
 	`remaining_seconds_when_paused` integer,
 	`notification_id` text,
@@ -36,6 +35,9 @@ CREATE TABLE `timer_state` (
 	CONSTRAINT "timer_state_mode" CHECK("timer_state"."mode" in ('countdown', 'stopwatch')),
 	CONSTRAINT "timer_state_phase" CHECK("timer_state"."phase" in ('focus', 'short_break', 'long_break')),
 	CONSTRAINT "timer_state_status" CHECK("timer_state"."status" in ('idle', 'running', 'paused')),
+	CONSTRAINT "timer_state_session" CHECK("timer_state"."status" = 'idle' or ("timer_state"."session_id" is not null and "timer_state"."planned_seconds" is not null and "timer_state"."started_at" is not null)),
+	CONSTRAINT "timer_state_running" CHECK(("timer_state"."status" = 'running') = ("timer_state"."phase_ends_at" is not null)),
+	CONSTRAINT "timer_state_paused" CHECK(("timer_state"."status" = 'paused') = ("timer_state"."remaining_seconds_when_paused" is not null)),
 	CONSTRAINT "timer_state_cycle_index" CHECK("timer_state"."cycle_index" >= 0)
 );
 --> statement-breakpoint

@@ -42,7 +42,6 @@ export const timerState = sqliteTable(
     plannedSeconds: integer('planned_seconds'),
     startedAt: text('started_at'),
     phaseEndsAt: text('phase_ends_at'),
-    pausedAt: text('paused_at'),
     pausedTotalSeconds: integer('paused_total_seconds').notNull(),
     remainingSecondsWhenPaused: integer('remaining_seconds_when_paused'),
     notificationId: text('notification_id'),
@@ -52,6 +51,18 @@ export const timerState = sqliteTable(
     check('timer_state_mode', isOneOf(table.mode, TIMER_MODES)),
     check('timer_state_phase', isOneOf(table.phase, TIMER_PHASES)),
     check('timer_state_status', isOneOf(table.status, TIMER_STATUSES)),
+    check(
+      'timer_state_session',
+      sql`${table.status} = 'idle' or (${table.sessionId} is not null and ${table.plannedSeconds} is not null and ${table.startedAt} is not null)`,
+    ),
+    check(
+      'timer_state_running',
+      sql`(${table.status} = 'running') = (${table.phaseEndsAt} is not null)`,
+    ),
+    check(
+      'timer_state_paused',
+      sql`(${table.status} = 'paused') = (${table.remainingSecondsWhenPaused} is not null)`,
+    ),
     check('timer_state_cycle_index', sql`${table.cycleIndex} >= 0`),
   ],
 );

@@ -8,6 +8,7 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 
+import { MAX_GOAL_COUNT } from '@/shared/types/habit';
 import { SWATCH_IDS } from '@/shared/types/settings';
 import { MAX_NAME_LENGTH } from '@/shared/types/workspace';
 
@@ -46,7 +47,7 @@ export const habitSchedules = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.habitId, table.effectiveDate] }),
     check('habit_schedules_effective_date', isLocalDate(table.effectiveDate)),
-    check('habit_schedules_goal_count', isInRange(table.goalCount, 1, 99)),
+    check('habit_schedules_goal_count', isInRange(table.goalCount, 1, MAX_GOAL_COUNT)),
     check(
       'habit_schedules_weekday_count',
       isInRange(sql`json_array_length(${table.weekdays})`, 1, 7),

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { MAX_PHASE_MINUTES, MAX_ROUND_COUNT } from '@/shared/types/focus';
 import { COLOR_SCHEME_PREFERENCES, THEME_IDS, type CustomColors } from '@/shared/types/settings';
 
 import { isInRange, isLocalDate, isOneOf } from './checks';
@@ -32,10 +33,10 @@ export const settings = sqliteTable(
     check('settings_singleton', sql`${table.id} = 1`),
     check('settings_theme_id', isOneOf(table.themeId, THEME_IDS)),
     check('settings_color_scheme', isOneOf(table.colorScheme, COLOR_SCHEME_PREFERENCES)),
-    check('settings_focus_min', isInRange(table.focusMin, 1, 180)),
-    check('settings_short_break_min', isInRange(table.shortBreakMin, 1, 180)),
-    check('settings_long_break_min', isInRange(table.longBreakMin, 1, 180)),
-    check('settings_long_break_every', isInRange(table.longBreakEvery, 1, 12)),
+    check('settings_focus_min', isInRange(table.focusMin, 1, MAX_PHASE_MINUTES)),
+    check('settings_short_break_min', isInRange(table.shortBreakMin, 1, MAX_PHASE_MINUTES)),
+    check('settings_long_break_min', isInRange(table.longBreakMin, 1, MAX_PHASE_MINUTES)),
+    check('settings_long_break_every', isInRange(table.longBreakEvery, 1, MAX_ROUND_COUNT)),
     check('settings_week_start', isInRange(table.weekStart, 0, 6)),
     check('settings_last_rollover_date', isLocalDate(table.lastRolloverDate)),
   ],

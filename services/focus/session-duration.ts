@@ -1,11 +1,11 @@
-import type { FocusSession } from '@/shared/types/focus';
+import type { SessionTiming } from '@/shared/types/focus';
 
 /** Returns the whole minutes for which the session's timer ran. */
 export function getSessionMinutes({
   startedAt,
   endedAt,
   pausedTotalSeconds,
-}: Pick<FocusSession, 'startedAt' | 'endedAt' | 'pausedTotalSeconds'>): number {
+}: SessionTiming): number {
   const totalSeconds = Math.round(
     (Date.parse(endedAt ?? startedAt) - Date.parse(startedAt)) / 1000,
   );

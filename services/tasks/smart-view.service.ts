@@ -3,6 +3,7 @@ import {
   countCompletedTasks,
   countViewTasks,
   countViewTasksByDueDate,
+  findNextViewTask,
   selectViewTasks,
   type SmartViewFilter,
 } from '@/repositories/smart-view.repository';
@@ -10,7 +11,7 @@ import { sumLoggedMinutes } from '@/repositories/time-log.repository';
 import { selectWorkspaces } from '@/repositories/workspace.repository';
 import type { Database, Dependencies } from '@/shared/types/dependencies';
 import type { TaskSummary } from '@/shared/types/task';
-import type { LocalDate } from '@/shared/types/time';
+import type { LocalDate, LocalTime } from '@/shared/types/time';
 import { toLocalDate } from '@/shared/utils/dates';
 import { formatDay } from '@/shared/utils/format';
 
@@ -52,6 +53,15 @@ export function getDayOverview(
     loggedMinutes: sumLoggedMinutes(database, workspaceId, day),
     hasCreatedTask: selectWorkspaces(database).some((workspace) => workspace.nextKeyNumber > 1),
   };
+}
+
+export function findUpNextTask(
+  { database }: Dependencies,
+  workspaceId: string | null,
+  today: LocalDate,
+  time: LocalTime,
+): TaskSummary | null {
+  return findNextViewTask(database, { view: 'today', workspaceId, today }, time) ?? null;
 }
 
 function groupViewTasks(

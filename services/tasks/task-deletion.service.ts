@@ -4,6 +4,7 @@ import { selectProjects } from '@/repositories/project.repository';
 import { insertSubtask, selectSubtasks } from '@/repositories/subtask.repository';
 import { deleteTaskRow, insertTask, selectTask } from '@/repositories/task.repository';
 import { insertTimeLog, selectTimeLogs } from '@/repositories/time-log.repository';
+import { selectTimer, updateTimerTask } from '@/repositories/timer.repository';
 import { runTransaction } from '@/repositories/transaction';
 import { ValidationError } from '@/services/validation';
 import type { Dependencies } from '@/shared/types/dependencies';
@@ -16,6 +17,7 @@ export interface DeletedTask {
   labelIds: string[];
   timeLogs: TimeLog[];
   sessionIds: string[];
+  wasTimerTask: boolean;
 }
 
 export function deleteTask({ database }: Dependencies, taskId: string): DeletedTask {
@@ -26,6 +28,7 @@ export function deleteTask({ database }: Dependencies, taskId: string): DeletedT
       labelIds: selectTaskLabels(database, taskId).map((label) => label.id),
       timeLogs: selectTimeLogs(database, taskId),
       sessionIds: selectTaskSessions(database, taskId).map((session) => session.id),
+      wasTimerTask: selectTimer(database).taskId === taskId,
     };
     deleteTaskRow(database, taskId);
     return snapshot;
@@ -50,5 +53,7 @@ export function undoTaskDeletion({ database }: Dependencies, snapshot: DeletedTa
       if (snapshot.labelIds.includes(label.id)) insertTaskLabel(database, task.id, label.id);
     }
     attachSessionsToTask(database, snapshot.sessionIds, task.id);
+    if (snapshot.wasTimerTask && selectTimer(database).taskId === null)
+      updateTimerTask(database, task.id);
   });
 }

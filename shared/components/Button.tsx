@@ -15,6 +15,8 @@ interface ButtonProps {
   accessibilityLabel?: string;
   icon?: IconName;
   variant?: 'filled' | 'outlined';
+  /** Defaults to the accent. */
+  color?: string;
   isCompact?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
@@ -29,6 +31,7 @@ export function Button({
   accessibilityLabel = label,
   icon,
   variant = 'filled',
+  color,
   isCompact,
   isDestructive,
   isDisabled,
@@ -37,7 +40,7 @@ export function Button({
   onPress,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const hue = isDestructive ? colors.danger : colors.accent;
+  const hue = isDestructive ? colors.danger : (color ?? colors.accent);
   const isFilled = variant === 'filled';
   const iconColor = isFilled ? colors.onAccent : hue;
 

@@ -8,5 +8,6 @@ export const layout = StyleSheet.create({
   shrink: { flexShrink: 1 },
   center: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fieldRow: { flexDirection: 'row', gap: spacing.md },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });

@@ -35,7 +35,6 @@ export const fontFamilies = {
 export const maxFontScales = { body: 1.6, fixedControl: 1.15 };
 
 export const textVariants = {
-  timer: { fontFamily: fontFamilies.bold, fontSize: 60, lineHeight: 70, letterSpacing: -1 },
   display: { fontFamily: fontFamilies.bold, fontSize: 34, lineHeight: 40, letterSpacing: -0.6 },
   screenTitle: { fontFamily: fontFamilies.bold, fontSize: 30, lineHeight: 38, letterSpacing: -0.5 },
   title: { fontFamily: fontFamilies.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.3 },

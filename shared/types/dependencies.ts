@@ -1,5 +1,7 @@
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 
+import type { Notifier } from './notifications';
+
 export type Database = BaseSQLiteDatabase<'sync', unknown>;
 
 export interface Clock {
@@ -25,6 +27,9 @@ export interface Dependencies {
   createUuid: () => string;
   deviceLocale: DeviceLocale;
   logger: Logger;
+  notifier: Notifier;
+  /** Opens the app's page in the device's settings. */
+  openSystemSettings: () => Promise<void>;
   /** Restarts the JavaScript runtime. */
   reloadApp: () => Promise<void>;
   setRootViewColor: (color: string) => Promise<void>;

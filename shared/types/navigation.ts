@@ -3,11 +3,14 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
   Tasks: undefined;
+  Focus: undefined;
+  Habits: undefined;
 };
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   TaskDetail: { taskId: string };
+  HabitDetail: { habitId: string };
   Settings: undefined;
   Workspaces: undefined;
   ProjectsAndLabels: { workspaceId?: string; section?: 'projects' | 'labels' } | undefined;

@@ -101,3 +101,12 @@ export function getMonthBounds(date: LocalDate): DateRange {
     endDate: dayjs.utc(date).endOf('month').format(DATE_FORMAT),
   };
 }
+
+export function isSameMonth(firstDate: LocalDate, secondDate: LocalDate): boolean {
+  return firstDate.slice(0, 7) === secondDate.slice(0, 7);
+}
+
+export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
+  const dayCount = getDateDifference(startDate, endDate, 'day') + 1;
+  return Array.from({ length: dayCount }, (_, dayIndex) => addDays(startDate, dayIndex));
+}

@@ -60,3 +60,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function formatTaskKey(prefix: string, keyNumber: number): string {
   return `${prefix}-${keyNumber}`;
 }
+
+/** "86%", or a dash when there is nothing to measure. */
+export function formatRate(fraction: number | null): string {
+  return fraction === null ? '–' : `${Math.round(fraction * 100)}%`;
+}

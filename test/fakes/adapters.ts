@@ -1,7 +1,10 @@
 import type { Clock, Dependencies } from '@/shared/types/dependencies';
 
+import { FakeNotifier } from './notifier';
+
 export interface FakeAdapters<ClockType extends Clock> extends Omit<Dependencies, 'database'> {
   clock: ClockType;
+  notifier: FakeNotifier;
   /** The messages passed to `logger.logError`. */
   loggedErrors: string[];
 }
@@ -17,6 +20,8 @@ export function createFakeAdapters<ClockType extends Clock>(
     deviceLocale: { getWeekStart: () => 1, uses24HourClock: () => true },
     logger: { logError: (message) => loggedErrors.push(message) },
     loggedErrors,
+    notifier: new FakeNotifier(clock),
+    openSystemSettings: () => Promise.resolve(),
     reloadApp: () => Promise.resolve(),
     setRootViewColor: () => Promise.resolve(),
   };

@@ -5,7 +5,21 @@ import { showErrorToast } from '@/shared/components/overlays/toast';
 import { useDependencies } from '@/shared/hooks/useDependencies';
 import type { Dependencies } from '@/shared/types/dependencies';
 
-export interface MutationCallbacks<Result> {
+/** Read by the query client's mutation handlers. */
+type MutationMeta = {
+  /** Marks a write that the user did not start, which must not prompt for a permission. */
+  isAutomatic?: boolean;
+  /** Replaces the default text before the cause in the failure toast. */
+  failureMessage?: string;
+};
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    mutationMeta: MutationMeta;
+  }
+}
+
+export interface MutationOptions<Result> extends MutationMeta {
   onSuccess?: (result: Result) => void;
   /** Shows the messages of a rejected input. The default shows them in a toast. */
   onInvalid?: (fieldErrors: FieldErrors) => void;
@@ -14,7 +28,7 @@ export interface MutationCallbacks<Result> {
 
 export type Write<Result> = (dependencies: Dependencies) => Result | Promise<Result>;
 
-type RunMutation = <Result>(write: Write<Result>, callbacks?: MutationCallbacks<Result>) => void;
+type RunMutation = <Result>(write: Write<Result>, options?: MutationOptions<Result>) => void;
 
 /**
  * Returns the function through which components call a service that writes. The callbacks run even
@@ -24,9 +38,10 @@ export function useRunMutation(): RunMutation {
   const dependencies = useDependencies();
   const queryClient = useQueryClient();
 
-  return (write, callbacks = {}) => {
-    const { onSuccess, onInvalid = showFieldErrors, onSettled } = callbacks;
+  return (write, options = {}) => {
+    const { onSuccess, onInvalid = showFieldErrors, onSettled, ...meta } = options;
     const observer = new MutationObserver(queryClient, {
+      meta,
       mutationFn: async () => write(dependencies),
     });
     observer

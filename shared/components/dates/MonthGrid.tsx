@@ -57,8 +57,8 @@ export function MonthGrid({
   });
 
   return (
-    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-      <View collapsable={false}>
+    <GestureDetector gesture={swipeGesture}>
+      <View testID="swipe-month" collapsable={false}>
         <DateStepper title={formatDate(month, 'MMMM YYYY')} unit="month" onStep={stepMonth} />
         <View aria-hidden style={styles.weekdays}>
           {getOrderedWeekdays(weekStart).map((weekday) => (

@@ -21,11 +21,11 @@ export function SubtaskSection({ task }: SubtaskSectionProps): ReactElement {
   const runMutation = useRunMutation();
   const { subtasks, subtaskCount, doneSubtaskCount } = task;
 
-  const moveSubtask = (subtaskId: string, targetIndex: number): void => {
-    const otherIds = subtasks.map(({ id }) => id).filter((id) => id !== subtaskId);
-    runMutation((dependencies) =>
-      reorderSubtasks(dependencies, otherIds.toSpliced(Math.max(0, targetIndex), 0, subtaskId)),
-    );
+  const moveSubtask = (fromIndex: number, toIndex: number): void => {
+    const orderedIds = subtasks.map(({ id }) => id);
+    const movedIds = orderedIds.splice(fromIndex, 1);
+    orderedIds.splice(Math.max(0, toIndex), 0, ...movedIds);
+    runMutation((dependencies) => reorderSubtasks(dependencies, orderedIds));
   };
 
   return (
@@ -55,12 +55,9 @@ export function SubtaskSection({ task }: SubtaskSectionProps): ReactElement {
             itemEntering={null}
             itemExiting={null}
             renderItem={({ item, index }) => (
-              <SubtaskRow
-                subtask={item}
-                onMove={(offset) => moveSubtask(item.id, index + offset)}
-              />
+              <SubtaskRow subtask={item} onMove={(offset) => moveSubtask(index, index + offset)} />
             )}
-            onDragEnd={({ key, toIndex }) => moveSubtask(key, toIndex)}
+            onDragEnd={({ fromIndex, toIndex }) => moveSubtask(fromIndex, toIndex)}
           />
         )}
         <NewSubtaskRow taskId={task.id} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useTimerActions } from '@/features/common/hooks/useTimerActions';
 import { TimeLogSheet } from '@/features/tasks/components/sheets/TimeLogSheet';
 import type { TaskDetail } from '@/services/tasks/task-detail.service';
 import { Button } from '@/shared/components/Button';
@@ -15,6 +16,7 @@ interface TaskFooterProps {
 
 export function TaskFooter({ task }: TaskFooterProps): ReactElement {
   const { openSheet } = useOverlays();
+  const { requestFocusOnTask } = useTimerActions();
   return (
     <>
       <View accessible style={layout.fill}>
@@ -32,6 +34,7 @@ export function TaskFooter({ task }: TaskFooterProps): ReactElement {
         isCompact
         onPress={() => openSheet(<TimeLogSheet taskId={task.id} />)}
       />
+      <Button label="Focus" icon="play" isCompact onPress={() => requestFocusOnTask(task.id)} />
     </>
   );
 }

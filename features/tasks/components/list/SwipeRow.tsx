@@ -61,8 +61,8 @@ export function SwipeRow({ testID, rightSwipe, leftSwipe, children }: SwipeRowPr
   });
 
   return (
-    <GestureDetector gesture={panGesture} touchAction="pan-y">
-      <View collapsable={false} style={styles.container}>
+    <GestureDetector gesture={panGesture}>
+      <View testID={testID} collapsable={false} style={styles.container}>
         {hasPanels && <SwipePanel action={rightSwipe} edge="left" offset={offset} />}
         {hasPanels && <SwipePanel action={leftSwipe} edge="right" offset={offset} />}
         <Animated.View style={contentStyle}>{children}</Animated.View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { DateSheet } from '@/features/common/components/DateSheet';
+import { DurationField } from '@/features/common/components/DurationField';
 import { useSheetForm } from '@/features/common/hooks/useSheetForm';
 import { parseMinutes } from '@/services/tasks/duration';
 import { createTimeLog, deleteTimeLog, editTimeLog } from '@/services/tasks/time-log.service';
@@ -72,14 +73,8 @@ export function TimeLogSheet({ taskId, timeLog }: TimeLogSheetProps): ReactEleme
       }
       hasUnsavedChanges={isDirty}
     >
-      <TextField
-        label="Time spent"
-        placeholder="90, 1h 30m, 1:30 or 1.5h"
+      <DurationField
         autoFocus={!timeLog}
-        autoCapitalize="none"
-        autoCorrect={false}
-        keyboardType="numbers-and-punctuation"
-        returnKeyType="done"
         value={values.minutes}
         error={errors.minutes}
         onChangeText={(minutes) => setValues({ minutes })}
