@@ -5,11 +5,15 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createElement } from 'react';
 
 import { App } from '@/app/App';
+import { backupStore } from '@/platform/backup-store';
+import { copyText } from '@/platform/clipboard';
 import { clock } from '@/platform/clock';
 import { openDatabase } from '@/platform/database';
 import { deviceLocale } from '@/platform/device-locale';
+import { fileTransfer } from '@/platform/file-transfer';
 import { logger } from '@/platform/logger';
 import { createNotifier } from '@/platform/notifier';
+import { printToPdf } from '@/platform/pdf-printer';
 import type { Dependencies } from '@/shared/types/dependencies';
 
 const adapters: Omit<Dependencies, 'database'> = {
@@ -18,6 +22,10 @@ const adapters: Omit<Dependencies, 'database'> = {
   deviceLocale,
   logger,
   notifier: createNotifier(clock),
+  fileTransfer,
+  backupStore,
+  printToPdf,
+  copyText,
   openSystemSettings: openSettings,
   reloadApp: () => reloadAppAsync(),
   setRootViewColor: setBackgroundColorAsync,

@@ -13,6 +13,7 @@ export default defineConfig({
   use: {
     baseURL: `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
+    permissions: ['clipboard-write'],
     hasTouch: true,
     isMobile: true,
     actionTimeout: 15_000,

@@ -20,6 +20,7 @@ export function Lifecycle(): null {
   useExactAlarmPrompt();
   useTimeZoneReload();
   useRootViewBackground();
+  useExportCleanup();
   return null;
 }
 
@@ -59,4 +60,17 @@ function useRootViewBackground(): void {
       logger.logError('setRootViewColor failed', error),
     );
   }, [background, logger, setRootViewColor]);
+}
+
+/** A receiving app may read a shared file late, so exports are deleted only at the next launch. */
+function useExportCleanup(): void {
+  const { fileTransfer, logger } = useDependencies();
+
+  useEffect(() => {
+    try {
+      fileTransfer.deleteCachedFiles();
+    } catch (error) {
+      logger.logError('deleteCachedFiles failed', error);
+    }
+  }, [fileTransfer, logger]);
 }

@@ -1,4 +1,4 @@
-import { getCalendars } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 
 import type { DeviceLocale } from '@/shared/types/dependencies';
 
@@ -11,4 +11,5 @@ export const deviceLocale: DeviceLocale = {
     return firstWeekday === null ? MONDAY : firstWeekday - 1;
   },
   uses24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
+  getRegionCode: () => getLocales()[0].regionCode,
 };

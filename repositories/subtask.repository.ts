@@ -8,6 +8,8 @@ import { subtasks } from './schema';
 
 const { searchText: _searchText, ...subtaskColumns } = getTableColumns(subtasks);
 
+export { subtaskColumns };
+
 export function toSubtaskRow(subtask: Subtask): typeof subtasks.$inferSelect {
   return { ...subtask, searchText: toSearchText(subtask.title) };
 }

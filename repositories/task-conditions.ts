@@ -18,6 +18,8 @@ export const IS_ACTIVE = sql`${IS_OPEN} and +${tasks.projectId} in (
   select p.id from projects p join workspaces w on w.id = p.workspace_id
   where not p.archived and not w.archived)`;
 
+export const IS_CARRIED_OVER = and(isNotNull(tasks.originalDueDate), IS_ACTIVE);
+
 /** A `workspaceId` of null matches every workspace. */
 export function isInWorkspace(workspaceId: string | null): SQL | undefined {
   return workspaceId === null ? undefined : eq(tasks.workspaceId, workspaceId);

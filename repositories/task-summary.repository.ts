@@ -2,8 +2,13 @@ import { eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/shared/types/dependencies';
 import type { TaskSummary } from '@/shared/types/task';
+import { requireValue } from '@/shared/utils/assert';
 
 import { projects, tasks, workspaces } from './schema';
+import { countTasks } from './task.repository';
+
+/** A `limit` that selects every row. */
+export const NO_LIMIT = -1;
 
 /** Requires a join with `workspaces`. */
 export const TASK_KEY = sql<string>`${workspaces.prefix} || '-' || ${tasks.keyNumber}`;
@@ -41,6 +46,12 @@ export interface TaskSummaryQuery {
   limit: number;
 }
 
+export interface TaskPage {
+  tasks: TaskSummary[];
+  /** The number of matches, including those beyond the limit. */
+  totalCount: number;
+}
+
 /** The one query behind every list of tasks. */
 export function selectTaskSummaries(
   database: Database,
@@ -65,4 +76,15 @@ export function selectTaskSummaries(
 
 export function findTaskSummary(database: Database, taskId: string): TaskSummary | undefined {
   return selectTaskSummaries(database, { condition: eq(tasks.id, taskId), order: [], limit: 1 })[0];
+}
+
+export function selectTaskSummary(database: Database, taskId: string): TaskSummary {
+  return requireValue(findTaskSummary(database, taskId), `task with id ${taskId}`);
+}
+
+export function selectTaskPage(database: Database, query: TaskSummaryQuery): TaskPage {
+  return {
+    tasks: selectTaskSummaries(database, query),
+    totalCount: countTasks(database, query.condition),
+  };
 }

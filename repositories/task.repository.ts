@@ -4,9 +4,10 @@ import {
   eq,
   getTableColumns,
   gt,
-  isNotNull,
+  inArray,
   lt,
   max,
+  ne,
   sql,
   type SQL,
 } from 'drizzle-orm';
@@ -18,9 +19,13 @@ import { requireValue } from '@/shared/utils/assert';
 import { toSearchText } from '@/shared/utils/text';
 
 import { tasks } from './schema';
-import { IS_ACTIVE, isInWorkspace } from './task-conditions';
+import { IS_ACTIVE, IS_CARRIED_OVER, isInWorkspace } from './task-conditions';
 
 const { searchText: _searchText, ...taskColumns } = getTableColumns(tasks);
+
+export { taskColumns };
+
+export type TaskDates = Pick<Task, 'id' | 'dueDate' | 'originalDueDate'>;
 
 export function toTaskRow(task: Task): typeof tasks.$inferSelect {
   return { ...task, searchText: getTaskSearchText(task) };
@@ -36,6 +41,24 @@ export function findTask(database: Database, taskId: string): Task | undefined {
 
 export function selectTask(database: Database, taskId: string): Task {
   return requireValue(findTask(database, taskId), `task with id ${taskId}`);
+}
+
+/** Omits completed tasks. */
+export function selectTaskDates(database: Database, taskIds: string[]): TaskDates[] {
+  return database
+    .select({ id: tasks.id, dueDate: tasks.dueDate, originalDueDate: tasks.originalDueDate })
+    .from(tasks)
+    .where(and(inArray(tasks.id, taskIds), ne(tasks.status, 'done')))
+    .all();
+}
+
+export function selectCarriedOverTaskIds(database: Database, workspaceId: string | null): string[] {
+  return database
+    .select({ id: tasks.id })
+    .from(tasks)
+    .where(and(IS_CARRIED_OVER, isInWorkspace(workspaceId)))
+    .all()
+    .map(({ id }) => id);
 }
 
 export function countTasks(database: Database, condition: SQL | undefined): number {
@@ -70,6 +93,14 @@ export function updateTask(database: Database, taskId: string, changes: Partial<
     .set({ ...changes, searchText })
     .where(eq(tasks.id, taskId))
     .run();
+}
+
+export function updateTaskDates(
+  database: Database,
+  taskIds: string[],
+  changes: Pick<Task, 'dueDate' | 'originalDueDate' | 'updatedAt'>,
+): void {
+  database.update(tasks).set(changes).where(inArray(tasks.id, taskIds)).run();
 }
 
 /** Cascades to subtasks, label links and time logs, and detaches focus sessions and the timer. */
@@ -108,6 +139,6 @@ export function revertFutureCarryOvers(database: Database, today: LocalDate): vo
       dueDate: sql`max(${tasks.originalDueDate}, ${today})`,
       originalDueDate: sql`case when ${tasks.originalDueDate} < ${today} then ${tasks.originalDueDate} end`,
     })
-    .where(and(IS_ACTIVE, gt(tasks.dueDate, today), isNotNull(tasks.originalDueDate)))
+    .where(and(IS_CARRIED_OVER, gt(tasks.dueDate, today)))
     .run();
 }

@@ -4,6 +4,8 @@ import { useState, type ReactElement } from 'react';
 
 import { Lifecycle } from '@/app/Lifecycle';
 import { HabitDetailScreen } from '@/features/habits/HabitDetailScreen';
+import { SearchScreen } from '@/features/search/SearchScreen';
+import { AutomaticBackupsScreen } from '@/features/settings/AutomaticBackupsScreen';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { TaskDetailScreen } from '@/features/tasks/TaskDetailScreen';
 import { ProjectsAndLabelsScreen } from '@/features/workspaces/ProjectsAndLabelsScreen';
@@ -42,7 +44,9 @@ export function AppNavigation(): ReactElement {
             getId={({ params }) => params.taskId}
           />
           <Stack.Screen name="HabitDetail" component={HabitDetailScreen} />
+          <Stack.Screen name="Search" component={SearchScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="AutomaticBackups" component={AutomaticBackupsScreen} />
           <Stack.Screen name="Workspaces" component={WorkspacesScreen} />
           <Stack.Screen name="ProjectsAndLabels" component={ProjectsAndLabelsScreen} />
         </Stack.Navigator>

@@ -15,8 +15,11 @@ export const TAB_BAR_HEIGHT = 52;
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Tasks: 'check-circle',
+  Board: 'columns',
+  Calendar: 'calendar',
   Focus: 'target',
   Habits: 'repeat',
+  Reports: 'bar-chart-2',
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {

@@ -24,7 +24,7 @@ export function ToastHost({ routeName = 'Tasks' }: ToastHostProps): ReactElement
   const controlHeights: Record<string, number> = {
     Tasks: barsAndButtonHeight,
     Board: barsHeight,
-    Calendar: barsAndButtonHeight,
+    Calendar: barsHeight,
     Focus: TAB_BAR_HEIGHT,
     Habits: barsAndButtonHeight,
     Reports: barsHeight,

@@ -14,6 +14,8 @@ const LAUNCH_TIMEOUT_MS = 45_000;
 const TOUCH_MOVE_STEP_COUNT = 12;
 const FRAME_MS = 16;
 
+export const LONG_PRESS_MS = 1100;
+
 type Role = Parameters<Page['getByRole']>[0];
 
 export interface Point {
@@ -36,6 +38,15 @@ export class PreviewPage {
     await this.page.getByRole('heading').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
   }
 
+  async openTab(
+    tabName: string,
+    scenario = 'sample',
+    parameters: Record<string, string> = {},
+  ): Promise<void> {
+    await this.openScenario(scenario, parameters);
+    await this.tapControl(tabName, 'tab');
+  }
+
   getControl(name: string | RegExp, role: Role = 'button'): Locator {
     return this.page.getByRole(role, { name, exact: true });
   }
@@ -51,6 +62,31 @@ export class PreviewPage {
   /** Taps the backdrop above the top sheet. */
   async closeSheet(): Promise<void> {
     await this.getControl('Close').tap({ position: { x: 10, y: 10 } });
+  }
+
+  /** Taps Share in an export sheet and returns the path of the downloaded file. */
+  async shareFile(): Promise<string> {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download'),
+      this.tapControl('Share'),
+    ]);
+    return download.path();
+  }
+
+  async importFile(text: string): Promise<void> {
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.tapControl('Import JSON'),
+    ]);
+    await fileChooser.setFiles({
+      name: 'backup.json',
+      mimeType: 'application/json',
+      buffer: Buffer.from(text),
+    });
+  }
+
+  async advanceClock(minutes: number): Promise<void> {
+    await this.page.evaluate(`advanceClock(${minutes})`);
   }
 
   async getCenter(locator: Locator): Promise<Point> {

@@ -18,10 +18,11 @@ import { PRIORITIES, type Task } from '@/shared/types/task';
 import type { Project } from '@/shared/types/workspace';
 import { addDays, createLocalTime, toLocalDate } from '@/shared/utils/dates';
 
+import { seedGeneratedHabits } from './habits';
 import { SeededRandom } from './random';
 import { SAMPLE_CLIENTS, WORK_STREAMS } from './sample-content';
 
-export const GENERATED_DAY_COUNT = 5 * 365;
+const GENERATED_DAY_COUNT = 5 * 365;
 
 const MINUTE_MS = 60_000;
 
@@ -45,6 +46,7 @@ export function seedGeneratedData(
     );
     insertRows(database, tasks, generatedTasks.map(toTaskRow));
     seedTaskChildren(dependencies, random, generatedTasks);
+    seedGeneratedHabits(dependencies, random, GENERATED_DAY_COUNT);
     switchWorkspace(dependencies, null);
   });
 }

@@ -1,7 +1,9 @@
+import { addHabit } from '@/services/habits/habit.service';
 import { createWorkspace, switchWorkspace } from '@/services/workspaces/workspace.service';
 import type { Dependencies } from '@/shared/types/dependencies';
 import { MAX_TITLE_LENGTH } from '@/shared/types/task';
 import { MAX_NAME_LENGTH } from '@/shared/types/workspace';
+import { getOrderedWeekdays } from '@/shared/utils/dates';
 
 import { seedTask } from './sample';
 
@@ -17,6 +19,13 @@ export function seedLongTextData(dependencies: Dependencies): void {
     color: 'red',
   });
   switchWorkspace(dependencies, workspace.id);
+  addHabit(dependencies, {
+    name: padText('Check in', MAX_NAME_LENGTH),
+    goalCount: 99,
+    unit: padText('calls', MAX_NAME_LENGTH),
+    weekdays: getOrderedWeekdays(0),
+    color: 'teal',
+  });
   seedTask(dependencies, {
     prefix: workspace.prefix,
     projectName: padText('Replatforming', MAX_NAME_LENGTH),

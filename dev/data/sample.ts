@@ -18,6 +18,7 @@ import { requireValue } from '@/shared/utils/assert';
 import { addDays, toInstant, toLocalDate } from '@/shared/utils/dates';
 import { FakeClock } from '@/test/fakes/clock';
 
+import { seedSampleHabits } from './habits';
 import { SeededRandom } from './random';
 import { CURRENT_TASKS, SAMPLE_CLIENTS, WORK_STREAMS, type SampleTask } from './sample-content';
 
@@ -31,6 +32,7 @@ export function seedSampleData(dependencies: Dependencies): void {
     createLabel(dependencies, { name: 'design', color: 'pink' });
     createLabel(dependencies, { name: 'billing', color: 'orange' });
     createLabel(dependencies, { name: 'phone', color: 'blue' });
+    seedSampleHabits(dependencies, HISTORY_DAY_COUNT);
     seedCompletedWork(dependencies);
     for (const task of CURRENT_TASKS) seedTask(dependencies, task);
     archiveWorkspace(dependencies, getWorkspaceId(dependencies, 'CON'));

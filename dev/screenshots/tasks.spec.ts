@@ -1,4 +1,4 @@
-import { test } from '@/dev/browser/preview-page';
+import { LONG_PRESS_MS, test } from '@/dev/browser/preview-page';
 
 import { captureScreen } from './capture';
 
@@ -79,6 +79,26 @@ test('task detail', async ({ preview }) => {
   await preview.fillField('Time spent', '1441');
   await preview.tapControl('Save');
   await captureScreen(preview, 'detail-log-time-invalid');
+});
+
+test('quick actions', async ({ preview }) => {
+  await preview.openScenario('sample');
+  await preview.startTouch(preview.getControl(/^Renew domain name/), LONG_PRESS_MS);
+  await preview.endTouch();
+  await captureScreen(preview, 'tasks-quick-actions');
+  await preview.closeSheet();
+  await preview.tapControl('Reschedule');
+  await captureScreen(preview, 'tasks-reschedule');
+});
+
+test('search', async ({ preview }) => {
+  await preview.openScenario('sample');
+  await preview.tapControl('Search');
+  await preview.fillField('Search tasks', 'pricing');
+  await captureScreen(preview, 'search');
+  await preview.tapControl('Label');
+  await preview.tapControl('phone', 'radio');
+  await captureScreen(preview, 'search-empty');
 });
 
 test('launch failure', async ({ preview }) => {

@@ -1,34 +1,25 @@
 import type { ReactElement } from 'react';
 
-import { useWorkspaceOptions } from '@/features/workspaces/hooks/useWorkspaceQueries';
-import { ListRow } from '@/shared/components/ListRow';
-import { RowGroup } from '@/shared/components/RowGroup';
-import { Section } from '@/shared/components/Section';
+import appConfig from '@/app.json';
 import { StackScreen } from '@/shared/components/StackScreen';
-import { useTheme } from '@/shared/hooks/useTheme';
-import type { RootScreenProps } from '@/shared/types/navigation';
+import { Text } from '@/shared/components/Text';
 
-export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactElement {
-  const { swatches } = useTheme().colors;
-  const workspaceCount = useWorkspaceOptions().length;
+import { AppearanceSection } from './components/AppearanceSection';
+import { DataSection } from './components/DataSection';
+import { PlanningSection } from './components/PlanningSection';
+
+export function SettingsScreen(): ReactElement {
   return (
     <StackScreen title="Settings">
-      <Section title="Planning">
-        <RowGroup>
-          <ListRow
-            icon="layers"
-            label="Workspaces"
-            value={String(workspaceCount)}
-            onPress={() => navigation.navigate('Workspaces')}
-          />
-          <ListRow
-            icon="folder"
-            label="Projects and labels"
-            color={swatches.blue}
-            onPress={() => navigation.navigate('ProjectsAndLabels')}
-          />
-        </RowGroup>
-      </Section>
+      <AppearanceSection />
+      <PlanningSection />
+      <DataSection />
+      <Text
+        variant="metadata"
+        weight="regular"
+        isMuted
+        isCentered
+      >{`Noonmark ${appConfig.expo.version}`}</Text>
     </StackScreen>
   );
 }

@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
@@ -16,7 +15,8 @@ import { useServiceQuery } from '@/shared/hooks/useServiceQuery';
 import { layout } from '@/shared/theme/layout';
 import type { SmartView, TaskSummary } from '@/shared/types/task';
 
-import { TaskList, type TaskListItem } from './components/list/TaskList';
+import { TaskList } from './components/list/TaskList';
+import { RescheduleButton } from './components/RescheduleButton';
 import { TASKS_HEADER_HEIGHT, TasksHeader } from './components/TasksHeader';
 import { UpNextCard } from './components/UpNextCard';
 import { VIEW_PILLS_HEIGHT, ViewPills } from './components/ViewPills';
@@ -36,16 +36,10 @@ export function TasksScreen(): ReactElement {
   const page = useServiceQuery('smartViewPage', getSmartViewPage, filter, limit);
   const overview = useServiceQuery('dayOverview', getDayOverview, workspaceId, today);
 
-  const listRef = useRef<FlashListRef<TaskListItem>>(null);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => {
     scrollOffset.set(event.contentOffset.y);
   });
-
-  const selectView = (nextView: SmartView): void => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    setView(nextView);
-  };
 
   const isTaskListed = ({ id }: TaskSummary): boolean =>
     getSmartViewPage(dependencies, filter, limit).groups.some((group) =>
@@ -58,7 +52,6 @@ export function TasksScreen(): ReactElement {
   return (
     <View style={layout.fill}>
       <TaskList
-        ref={listRef}
         listKey={listKey}
         groups={page.groups}
         isDateImplied={view === 'today' || view === 'next7Days'}
@@ -83,6 +76,9 @@ export function TasksScreen(): ReactElement {
             }}
           />
         }
+        renderGroupAction={({ id }) =>
+          id === 'carriedOver' && <RescheduleButton workspaceId={workspaceId} />
+        }
         onEndReached={loadNextPage}
         onScroll={handleScroll}
       />
@@ -91,7 +87,7 @@ export function TasksScreen(): ReactElement {
         todayCount={overview.openCount}
         headerHeight={headerHeight}
         scrollOffset={scrollOffset}
-        onSelect={selectView}
+        onSelect={setView}
       />
       <FloatingButton label="Add task" onPress={openQuickAddSheet} />
     </View>

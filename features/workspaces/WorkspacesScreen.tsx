@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { listWorkspaceSummaries } from '@/services/workspaces/workspace.service';
 import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/ListRow';
+import { ProgressDialog } from '@/shared/components/overlays/ProgressDialog';
 import { RowGroup } from '@/shared/components/RowGroup';
 import { Section } from '@/shared/components/Section';
 import { StackScreen } from '@/shared/components/StackScreen';
@@ -24,7 +25,7 @@ import { useWorkspaceMenu } from './hooks/useWorkspaceMenu';
 export function WorkspacesScreen(): ReactElement {
   const { colors } = useTheme();
   const { openSheet } = useOverlays();
-  const openWorkspaceMenu = useWorkspaceMenu();
+  const { openWorkspaceMenu, progressMessage } = useWorkspaceMenu();
   const today = useToday();
   const workspaces = useServiceQuery('workspaceSummaries', listWorkspaceSummaries, today);
   const activeWorkspaces = workspaces.filter(({ archived }) => !archived);
@@ -70,6 +71,7 @@ export function WorkspacesScreen(): ReactElement {
           </RowGroup>
         </Section>
       )}
+      <ProgressDialog message={progressMessage} />
     </StackScreen>
   );
 }

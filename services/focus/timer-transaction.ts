@@ -1,6 +1,6 @@
 import { insertFocusSession } from '@/repositories/focus-session.repository';
 import { selectSettings } from '@/repositories/settings.repository';
-import { findTaskSummary } from '@/repositories/task-summary.repository';
+import { selectTaskSummary } from '@/repositories/task-summary.repository';
 import { selectTimer, upsertTimer } from '@/repositories/timer.repository';
 import { runTransaction } from '@/repositories/transaction';
 import { getTimerRequests } from '@/services/notifications/requests';
@@ -70,6 +70,6 @@ function storeSession(
   );
   return {
     session,
-    loggedTaskKey: findTaskSummary(dependencies.database, session.taskId)?.key ?? null,
+    loggedTaskKey: selectTaskSummary(dependencies.database, session.taskId).key,
   };
 }

@@ -41,7 +41,12 @@ export function getTimerRequests(
   return phases.map(getPhaseEndRequest);
 }
 
-export function getHabitNotificationIds({ id, weekdays, reminderTime, archived }: Habit): string[] {
+export function getHabitNotificationIds({
+  id,
+  weekdays,
+  reminderTime,
+  archived,
+}: Pick<Habit, 'id' | 'weekdays' | 'reminderTime' | 'archived'>): string[] {
   return reminderTime === null || archived
     ? []
     : weekdays.map((weekday) => createNotificationId('habit', weekday, id));

@@ -1,5 +1,5 @@
 import { selectProjects } from '@/repositories/project.repository';
-import { findTaskSummary } from '@/repositories/task-summary.repository';
+import { selectTaskSummary } from '@/repositories/task-summary.repository';
 import { runTransaction } from '@/repositories/transaction';
 import type { NewTask } from '@/services/tasks/task-input';
 import { createTask } from '@/services/tasks/task.service';
@@ -9,7 +9,6 @@ import { suggestSwatch } from '@/services/workspaces/suggestions';
 import type { Dependencies } from '@/shared/types/dependencies';
 import type { TaskSummary } from '@/shared/types/task';
 import type { Project } from '@/shared/types/workspace';
-import { requireValue } from '@/shared/utils/assert';
 import { findByName } from '@/shared/utils/text';
 
 export interface QuickAddInput extends Omit<NewTask, 'projectId' | 'labelIds'> {
@@ -32,7 +31,7 @@ export function saveQuickAddTask(
           : findOrCreateProject(dependencies, values.workspaceId, projectName).id,
       labelIds: labelNames.map((name) => findOrCreateLabel(dependencies, name).id),
     });
-    return requireValue(findTaskSummary(dependencies.database, id), `task with id ${id}`);
+    return selectTaskSummary(dependencies.database, id);
   });
 }
 

@@ -1,7 +1,8 @@
 import type { TaskSummary } from '@/shared/types/task';
 
 interface GroupHeading {
-  title: string;
+  /** A group without a title has no heading. */
+  title?: string;
   /** The size of the whole group, which can exceed the loaded `tasks`. */
   totalCount?: number;
 }

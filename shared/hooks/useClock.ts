@@ -1,9 +1,10 @@
 // One context per value, so that the minute tick re-renders only the readers of the time.
 import { createContext, use } from 'react';
 
-import type { LocalDate, LocalTime } from '@/shared/types/time';
+import type { Instant, LocalDate, LocalTime } from '@/shared/types/time';
 import { requireValue } from '@/shared/utils/assert';
-import { formatClockTime } from '@/shared/utils/format';
+import { toLocalDate, toLocalTime } from '@/shared/utils/dates';
+import { formatClockTime, formatDay } from '@/shared/utils/format';
 
 export const CurrentDateContext = createContext<LocalDate | null>(null);
 export const CurrentTimeContext = createContext<LocalTime | null>(null);
@@ -21,4 +22,12 @@ export function useCurrentTime(): LocalTime {
 export function useTimeFormatter(): (time: LocalTime) => string {
   const uses24HourClock = use(Uses24HourClockContext);
   return (time) => formatClockTime(time, uses24HourClock);
+}
+
+/** Returns a function that formats an instant as "Today, 09:41". */
+export function useInstantFormatter(): (instant: Instant) => string {
+  const today = useToday();
+  const formatTime = useTimeFormatter();
+  return (instant) =>
+    `${formatDay(toLocalDate(instant), today)}, ${formatTime(toLocalTime(instant))}`;
 }

@@ -19,6 +19,7 @@ export const LIST_BOTTOM_PADDING = 152;
 
 export const motion = {
   fadeMs: 180,
+  longPressMs: 320,
   transitionMs: 240,
   spring: { damping: 28, stiffness: 380, mass: 0.8 },
 };

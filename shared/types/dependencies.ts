@@ -1,5 +1,6 @@
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 
+import type { BackupStore, FileTransfer, PageLayout } from './files';
 import type { Notifier } from './notifications';
 
 export type Database = BaseSQLiteDatabase<'sync', unknown>;
@@ -14,6 +15,8 @@ export interface DeviceLocale {
   /** 0 is Sunday. */
   getWeekStart: () => number;
   uses24HourClock: () => boolean;
+  /** An ISO 3166-1 code such as `US`. */
+  getRegionCode: () => string | null;
 }
 
 export interface Logger {
@@ -28,6 +31,10 @@ export interface Dependencies {
   deviceLocale: DeviceLocale;
   logger: Logger;
   notifier: Notifier;
+  fileTransfer: FileTransfer;
+  backupStore: BackupStore;
+  printToPdf: (html: string, pageLayout: PageLayout) => Promise<Uint8Array>;
+  copyText: (text: string) => Promise<void>;
   /** Opens the app's page in the device's settings. */
   openSystemSettings: () => Promise<void>;
   /** Restarts the JavaScript runtime. */

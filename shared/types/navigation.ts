@@ -3,15 +3,20 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
   Tasks: undefined;
+  Board: undefined;
+  Calendar: undefined;
   Focus: undefined;
   Habits: undefined;
+  Reports: undefined;
 };
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   TaskDetail: { taskId: string };
   HabitDetail: { habitId: string };
+  Search: undefined;
   Settings: undefined;
+  AutomaticBackups: undefined;
   Workspaces: undefined;
   ProjectsAndLabels: { workspaceId?: string; section?: 'projects' | 'labels' } | undefined;
 };

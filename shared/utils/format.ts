@@ -47,6 +47,11 @@ export function formatMinutes(minutes: number): string {
   return `${Math.floor(minutes / 60)}h ${padTwoDigits(minutes % 60)}m`;
 }
 
+/** "0.33" for 20 minutes. */
+export function formatDecimalHours(minutes: number): string {
+  return (minutes / 60).toFixed(2);
+}
+
 /** "1,204". */
 export function formatInteger(value: number): string {
   return value.toLocaleString('en');

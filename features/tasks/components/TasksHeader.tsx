@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SettingsButton } from '@/features/common/components/SettingsButton';
 import { WorkspaceSwitcher } from '@/features/workspaces/components/WorkspaceSwitcher';
+import { IconButton } from '@/shared/components/IconButton';
 import { Text } from '@/shared/components/Text';
 import { useToday } from '@/shared/hooks/useClock';
 import { useTheme } from '@/shared/hooks/useTheme';
@@ -25,6 +27,7 @@ interface TasksHeaderProps {
 export function TasksHeader({ title, subtitle, onHeightChange }: TasksHeaderProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const today = useToday();
 
   return (
@@ -37,6 +40,7 @@ export function TasksHeader({ title, subtitle, onHeightChange }: TasksHeaderProp
         <View style={[layout.row, styles.controls]}>
           <WorkspaceSwitcher />
           <View style={layout.fill} />
+          <IconButton icon="search" label="Search" onPress={() => navigation.navigate('Search')} />
           <SettingsButton />
         </View>
         <Text variant="overline" color={colors.accent} isFixedSize>

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useLongOperation } from '@/features/common/hooks/useLongOperation';
 import { useRunMutation } from '@/features/common/hooks/useRunMutation';
 import { useUndoToast } from '@/features/common/hooks/useUndoToast';
 import { WorkspaceSheet } from '@/features/workspaces/components/WorkspaceSheet';
+import { deleteWorkspaceWithBackup } from '@/services/backup/data-management.service';
 import {
   archiveWorkspace,
-  deleteWorkspace,
   getWorkspaceTotals,
   unarchiveWorkspace,
 } from '@/services/workspaces/workspace.service';
@@ -19,8 +20,14 @@ import { formatCount, formatMinutes } from '@/shared/utils/format';
 
 import { useWorkspaces } from './useWorkspaceQueries';
 
-/** Returns a function that opens the menu of a workspace. */
-export function useWorkspaceMenu(): (workspace: Workspace) => void {
+interface WorkspaceMenu {
+  openWorkspaceMenu: (workspace: Workspace) => void;
+  /** Set while a workspace is being backed up and deleted. */
+  progressMessage: string | null;
+}
+
+export function useWorkspaceMenu(): WorkspaceMenu {
+  const { runningName, runOperation } = useLongOperation();
   const dependencies = useDependencies();
   const navigation = useNavigation();
   const { openSheet, openDialog } = useOverlays();
@@ -35,7 +42,7 @@ export function useWorkspaceMenu(): (workspace: Workspace) => void {
     });
 
   const deleteWithToast = ({ id, name }: Workspace): void =>
-    runMutation(() => deleteWorkspace(dependencies, id), {
+    runOperation(`Deleting ${name}…`, () => deleteWorkspaceWithBackup(dependencies, id), {
       onSuccess: () => showToastMessage({ icon: 'trash-2', message: `${name} deleted` }),
     });
 
@@ -58,7 +65,7 @@ export function useWorkspaceMenu(): (workspace: Workspace) => void {
     });
   };
 
-  return (workspace) => {
+  const openWorkspaceMenu = (workspace: Workspace): void => {
     const isRemovable = workspaces.some(({ id, archived }) => !archived && id !== workspace.id);
     const editActions: MenuAction[] = [
       {
@@ -106,4 +113,6 @@ export function useWorkspaceMenu(): (workspace: Workspace) => void {
       </MenuSheet>,
     );
   };
+
+  return { openWorkspaceMenu, progressMessage: runningName };
 }

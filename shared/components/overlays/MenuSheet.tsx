@@ -11,7 +11,7 @@ export interface MenuAction extends ListRowContent {
 }
 
 interface MenuSheetProps {
-  title: string;
+  title?: string;
   actions: MenuAction[];
   /** Drawn above the actions. */
   children?: ReactNode;

@@ -5,12 +5,11 @@ import { getSessionMinutes } from '@/services/focus/session-duration';
 import { ExpandableRowGroup } from '@/shared/components/ExpandableRowGroup';
 import { Section } from '@/shared/components/Section';
 import { Text } from '@/shared/components/Text';
-import { useTimeFormatter, useToday } from '@/shared/hooks/useClock';
+import { useInstantFormatter } from '@/shared/hooks/useClock';
 import { layout } from '@/shared/theme/layout';
 import { spacing } from '@/shared/theme/tokens';
 import type { FocusSession } from '@/shared/types/focus';
-import { toLocalDate, toLocalTime } from '@/shared/utils/dates';
-import { formatDay, formatMinutes } from '@/shared/utils/format';
+import { formatMinutes } from '@/shared/utils/format';
 
 const OUTCOME_NAMES: Record<FocusSession['outcome'], string> = {
   completed: 'Finished',
@@ -23,8 +22,7 @@ interface FocusSessionSectionProps {
 }
 
 export function FocusSessionSection({ sessions }: FocusSessionSectionProps): ReactElement {
-  const today = useToday();
-  const formatTime = useTimeFormatter();
+  const formatInstant = useInstantFormatter();
 
   return (
     <Section title="Focus sessions">
@@ -32,10 +30,9 @@ export function FocusSessionSection({ sessions }: FocusSessionSectionProps): Rea
         items={sessions}
         renderRow={(session) => (
           <View key={session.id} accessible style={[layout.row, styles.row]}>
-            <Text
-              weight="medium"
-              style={layout.fill}
-            >{`${formatDay(toLocalDate(session.startedAt), today)}, ${formatTime(toLocalTime(session.startedAt))}`}</Text>
+            <Text weight="medium" style={layout.fill}>
+              {formatInstant(session.startedAt)}
+            </Text>
             <Text
               variant="metadata"
               isMuted

@@ -15,10 +15,10 @@ interface GroupHeadingProps {
 export function GroupHeading({ title, count, action }: GroupHeadingProps): ReactElement {
   return (
     <View style={[layout.row, styles.heading]}>
-      <Text role="heading" variant="subheading" isFixedSize>
+      <Text role="heading" variant="subheading" isFixedSize numberOfLines={1} style={layout.shrink}>
         {title}
       </Text>
-      <Text variant="control" weight="regular" isMuted isFixedSize isTabular style={layout.fill}>
+      <Text variant="control" weight="regular" isMuted isFixedSize isTabular style={styles.count}>
         {count ? formatInteger(count) : null}
       </Text>
       {action}
@@ -27,5 +27,6 @@ export function GroupHeading({ title, count, action }: GroupHeadingProps): React
 }
 
 const styles = StyleSheet.create({
+  count: { flexGrow: 1 },
   heading: { height: sizes.touchTarget, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
 });

@@ -1,17 +1,12 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import {
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { LayoutAnimation, StyleSheet } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
+import { QuickActionsSheet } from '@/features/tasks/components/sheets/QuickActionsSheet';
 import { useTaskActions } from '@/features/tasks/hooks/useTaskActions';
 import type { TaskGroup } from '@/services/tasks/task-groups';
+import { useOverlays } from '@/shared/hooks/useOverlays';
 import { useTimeout } from '@/shared/hooks/useTimeout';
 import { LIST_BOTTOM_PADDING, motion } from '@/shared/theme/tokens';
 import type { TaskSummary } from '@/shared/types/task';
@@ -20,19 +15,19 @@ import { sumBy } from '@/shared/utils/collections';
 import { GroupHeading } from './GroupHeading';
 import { TaskRow, TOGGLE_ANIMATION_MS } from './TaskRow';
 
-export type TaskListItem = TaskGroup | TaskSummary;
+type TaskListItem =
+  | { type: 'heading'; key: string; title: string; group: TaskGroup }
+  | { type: 'task'; key: string; task: TaskSummary };
 
 const AnimatedList = Animated.createAnimatedComponent(FlashList<TaskListItem>);
 
 interface TaskListProps extends Pick<FlashListProps<TaskListItem>, 'onScroll'> {
-  ref?: Ref<FlashListRef<TaskListItem> | null>;
-  /** Identifies the filter that produced `groups`. */
+  /** Identifies the filter that produced `groups`. A new key scrolls to the top. */
   listKey: string;
   groups: TaskGroup[];
   /** Omits the due date from rows, where the heading or the screen states it. */
   isDateImplied?: boolean;
   header?: ReactElement;
-  footer?: ReactElement;
   emptyView?: ReactElement;
   renderGroupAction?: (group: TaskGroup) => ReactNode;
   onEndReached?: (loadedCount: number) => void;
@@ -46,12 +41,10 @@ interface ToggleTransition {
 }
 
 export function TaskList({
-  ref,
   listKey,
   groups,
   isDateImplied = false,
   header,
-  footer,
   emptyView,
   renderGroupAction,
   onEndReached,
@@ -60,10 +53,13 @@ export function TaskList({
   const { openTask, toggleTaskDone, requestTaskDeletion } = useTaskActions();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<TaskListItem>>(null);
-  useImperativeHandle<FlashListRef<TaskListItem> | null, FlashListRef<TaskListItem> | null>(
-    ref,
-    () => listRef.current,
-  );
+  const { openSheet } = useOverlays();
+  const openQuickActions = (task: TaskSummary): void =>
+    openSheet(<QuickActionsSheet task={task} />);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [listKey]);
 
   // A toggle is written at once. The previous rows stay until its animation ends, which also
   // keeps a double tap from reaching the row that moves up.
@@ -93,29 +89,30 @@ export function TaskList({
   return (
     <AnimatedList
       ref={listRef}
-      data={visibleGroups.flatMap((group) => [group, ...group.tasks])}
-      keyExtractor={(item) => item.id}
-      getItemType={(item) => ('tasks' in item ? 'heading' : 'task')}
+      data={visibleGroups.flatMap(toListItems)}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
       renderItem={({ item }) =>
-        'tasks' in item ? (
+        item.type === 'heading' ? (
           <GroupHeading
             title={item.title}
-            count={item.totalCount}
-            action={renderGroupAction?.(item)}
+            count={item.group.totalCount}
+            action={renderGroupAction?.(item.group)}
           />
         ) : (
           <TaskRow
-            task={item}
+            task={item.task}
             isDateImplied={isDateImplied}
-            isToggling={transition?.taskIds.includes(item.id) ?? false}
+            isToggling={transition?.taskIds.includes(item.task.id) ?? false}
             onOpen={openTask}
+            onOpenActions={openQuickActions}
             onToggle={toggleTask}
             onDelete={requestTaskDeletion}
           />
         )
       }
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
+
       ListEmptyComponent={emptyView}
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -128,6 +125,18 @@ export function TaskList({
       onScroll={onScroll}
     />
   );
+}
+
+function toListItems(group: TaskGroup): TaskListItem[] {
+  // A task can be in two groups of a worklog, so its key includes the group.
+  const rows = group.tasks.map((task): TaskListItem => ({
+    type: 'task',
+    key: `${group.id}:${task.id}`,
+    task,
+  }));
+  return group.title === undefined
+    ? rows
+    : [{ type: 'heading', key: group.id, title: group.title, group }, ...rows];
 }
 
 const styles = StyleSheet.create({

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withDelay, withTiming } from 'react-native-reanimated';
 
+import { CarryOverBadge } from '@/features/tasks/components/CarryOverBadge';
 import { MetadataLine } from '@/features/tasks/components/MetadataLine';
 import { useTaskDescription } from '@/features/tasks/hooks/useTaskDescription';
-import { Badge } from '@/shared/components/Badge';
 import { Checkbox } from '@/shared/components/Checkbox';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
@@ -26,6 +26,7 @@ interface TaskRowProps {
   /** Shows the opposite of the task's checked state, then fades the row out. */
   isToggling: boolean;
   onOpen: (task: TaskSummary) => void;
+  onOpenActions: (task: TaskSummary) => void;
   onToggle: (task: TaskSummary) => void;
   onDelete: (task: TaskSummary) => void;
 }
@@ -35,6 +36,7 @@ export function TaskRow({
   isDateImplied,
   isToggling,
   onOpen,
+  onOpenActions,
   onToggle,
   onDelete,
 }: TaskRowProps): ReactElement {
@@ -73,10 +75,13 @@ export function TaskRow({
         <Touchable
           aria-label={accessibilityLabel}
           style={[layout.row, styles.body, { borderColor: colors.border }]}
+          delayLongPress={motion.longPressMs}
           onPress={() => onOpen(task)}
+          onLongPress={() => onOpenActions(task)}
           {...getScreenReaderActionProps([
             { label: isDone ? 'Reopen' : 'Complete', onActivate: () => onToggle(task) },
             { label: 'Delete', onActivate: () => onDelete(task) },
+            { label: 'Quick actions', onActivate: () => onOpenActions(task) },
           ])}
         >
           <View style={styles.text}>
@@ -90,9 +95,7 @@ export function TaskRow({
             </Text>
             <MetadataLine keyedTask={task} items={metadata} />
           </View>
-          {carriedDayCount > 0 && (
-            <Badge icon="corner-down-right" label={`${carriedDayCount}d`} color={colors.warning} />
-          )}
+          <CarryOverBadge dayCount={carriedDayCount} />
         </Touchable>
       </Animated.View>
     </SwipeRow>

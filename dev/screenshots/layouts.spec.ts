@@ -1,0 +1,48 @@
+import { test, type PreviewPage } from '@/dev/browser/preview-page';
+
+import { captureScreen } from './capture';
+
+async function captureMainScreens(preview: PreviewPage, prefix: string): Promise<void> {
+  await captureScreen(preview, `${prefix}-tasks`);
+  await preview.tapControl('Add task');
+  await captureScreen(preview, `${prefix}-quick-add`);
+  await preview.closeSheet();
+  await preview.tapControl(/^Up next/);
+  await captureScreen(preview, `${prefix}-detail`);
+  await preview.tapControl('Focus');
+  for (const tabName of ['Focus', 'Board', 'Calendar', 'Habits', 'Reports']) {
+    await preview.tapControl(tabName, 'tab');
+    await captureScreen(preview, `${prefix}-${tabName.toLowerCase()}`);
+  }
+  await preview.tapControl('Settings');
+  await captureScreen(preview, `${prefix}-settings`);
+  await preview.tapControl(/^Workspaces/);
+  await captureScreen(preview, `${prefix}-workspaces`);
+}
+
+test('small phone', async ({ preview, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await preview.setSafeAreaInsets(20, 0);
+  await preview.openScenario('sample');
+  await captureMainScreens(preview, 'small');
+});
+
+test('large phone', async ({ preview, page }) => {
+  await page.setViewportSize({ width: 430, height: 932 });
+  await preview.setSafeAreaInsets(59, 34);
+  await preview.openScenario('sample');
+  await captureMainScreens(preview, 'large');
+});
+
+test('longest text', async ({ preview }) => {
+  await preview.openScenario('long-text');
+  await captureMainScreens(preview, 'long-text');
+});
+
+test('true black', async ({ preview }) => {
+  await preview.openScenario('sample');
+  await preview.tapControl('Settings');
+  await preview.tapControl('True black', 'switch');
+  await preview.tapControl('Back');
+  await captureMainScreens(preview, 'true-black');
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { ExportSheet } from '@/features/common/components/ExportSheet';
+import { useSettings } from '@/features/common/hooks/useSettings';
+import { WorkspaceSwitcher } from '@/features/workspaces/components/WorkspaceSwitcher';
+import { formatPeriod } from '@/services/reports/periods';
+import { createReportFile } from '@/services/reports/report-export.service';
+import { Text } from '@/shared/components/Text';
+import type { ReportFilter } from '@/shared/types/report';
+import type { DateRange } from '@/shared/types/time';
+
+interface PdfSheetProps {
+  filter: ReportFilter;
+  range: DateRange;
+}
+
+export function PdfSheet({ filter, range }: PdfSheetProps): ReactElement {
+  const { selectedWorkspaceId: workspaceId } = useSettings();
+  const scopeText =
+    workspaceId === null
+      ? 'It covers every workspace and your habits. To send it to a client, choose their workspace first.'
+      : 'It holds nothing from other workspaces, so it can go straight to this client.';
+
+  return (
+    <ExportSheet
+      title="PDF report"
+      headerAction={<WorkspaceSwitcher hasManageLink={false} />}
+      createFile={(dependencies) => createReportFile(dependencies, { ...filter, workspaceId })}
+    >
+      <Text
+        isMuted
+      >{`Totals, time by project and task, and the worklog for ${formatPeriod(filter.unit, range)}. ${scopeText}`}</Text>
+    </ExportSheet>
+  );
+}
