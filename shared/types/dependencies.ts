@@ -3,7 +3,11 @@ import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import type { BackupStore, FileTransfer, PageLayout } from './files';
 import type { Notifier } from './notifications';
 
-export type Database = BaseSQLiteDatabase<'sync', unknown>;
+/** The part of Drizzle that `createDatabase` supports. */
+export type Database = Pick<
+  BaseSQLiteDatabase<'sync', unknown>,
+  'select' | 'insert' | 'update' | 'delete' | 'run'
+>;
 
 export interface Clock {
   getNow: () => Date;

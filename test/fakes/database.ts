@@ -1,4 +1,4 @@
-import { drizzle } from 'drizzle-orm/sql-js';
+import { createDatabase } from '@/shared/utils/database';
 import type { Database as SqlJsDatabase } from 'sql.js';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
@@ -13,5 +13,8 @@ export interface MemoryDatabase {
 export async function openMemoryDatabase(fileBytes?: Uint8Array): Promise<MemoryDatabase> {
   const sqlJs = await initSqlJs();
   const connection = new sqlJs.Database(fileBytes);
-  return { database: drizzle(connection), connection };
+  const database = createDatabase(
+    (source, parameters) => connection.exec(source, parameters)[0]?.values ?? [],
+  );
+  return { database, connection };
 }
