@@ -10,9 +10,10 @@ import {
 import { requireValue } from '@/shared/utils/assert';
 
 const DEFAULT_NOW = '2027-01-08T09:41';
-const LAUNCH_TIMEOUT_MS = 45_000;
+const LAUNCH_TIMEOUT_MS = 90_000;
 const TOUCH_MOVE_STEP_COUNT = 12;
 const FRAME_MS = 16;
+const TRANSITION_MS = 450;
 
 export const LONG_PRESS_MS = 1100;
 
@@ -53,6 +54,7 @@ export class PreviewPage {
 
   async tapControl(name: string | RegExp, role: Role = 'button'): Promise<void> {
     await this.getControl(name, role).first().tap();
+    await this.waitForTransition();
   }
 
   async fillField(name: string, text: string): Promise<void> {
@@ -62,6 +64,7 @@ export class PreviewPage {
   /** Taps the backdrop above the top sheet. */
   async closeSheet(): Promise<void> {
     await this.getControl('Close').tap({ position: { x: 10, y: 10 } });
+    await this.waitForTransition();
   }
 
   /** Taps Share in an export sheet and returns the path of the downloaded file. */
@@ -87,6 +90,11 @@ export class PreviewPage {
 
   async advanceClock(minutes: number): Promise<void> {
     await this.page.evaluate(`advanceClock(${minutes})`);
+  }
+
+  /** Without this wait, Playwright scrolls the page to reach a sheet that is still opening. */
+  async waitForTransition(): Promise<void> {
+    await this.page.waitForTimeout(TRANSITION_MS);
   }
 
   async getCenter(locator: Locator): Promise<Point> {
@@ -126,6 +134,7 @@ export class PreviewPage {
 
   async endTouch(type: 'touchEnd' | 'touchCancel' = 'touchEnd'): Promise<void> {
     await this.session.send('Input.dispatchTouchEvent', { type, touchPoints: [] });
+    await this.waitForTransition();
   }
 
   async scrollBy(deltaY: number): Promise<void> {

@@ -29,11 +29,16 @@ export function applyBrowserShims(): void {
   };
 
   document.addEventListener('keydown', handleDoneKey, { capture: true });
-  document.addEventListener('touchmove', preventScrollDuringDrag, { passive: false });
+  // Touch events go to the first element touched, even after a drag removes it from the page.
+  document.addEventListener(
+    'touchstart',
+    ({ target }) => target?.addEventListener('touchmove', preventScrollDuringDrag),
+    { passive: false },
+  );
 }
 
 /** A browser would start to scroll and cancel the drag; a phone lets the active gesture win. */
-function preventScrollDuringDrag(event: TouchEvent): void {
+function preventScrollDuringDrag(event: Event): void {
   if (document.querySelector('[data-testid="dragged-card"]')) event.preventDefault();
 }
 

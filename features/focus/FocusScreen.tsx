@@ -12,7 +12,7 @@ import { SegmentedControl } from '@/shared/components/SegmentedControl';
 import { useToday } from '@/shared/hooks/useClock';
 import { useServiceQuery } from '@/shared/hooks/useServiceQuery';
 import { useTheme } from '@/shared/hooks/useTheme';
-import { applyOpacity, getTintStyle } from '@/shared/theme/color';
+import { getCardTintStyle } from '@/shared/theme/color';
 import { layout } from '@/shared/theme/layout';
 import { radii, spacing } from '@/shared/theme/tokens';
 import { TIMER_MODES } from '@/shared/types/focus';
@@ -51,15 +51,7 @@ export function FocusScreen(): ReactElement {
             onSelect={(mode) => runTimerWrite((dependencies) => setTimerMode(dependencies, mode))}
           />
         )}
-        <Card
-          style={[
-            styles.card,
-            timer.status !== 'idle' && {
-              ...getTintStyle(color),
-              backgroundColor: applyOpacity(color, 0.07),
-            },
-          ]}
-        >
+        <Card style={[styles.card, timer.status !== 'idle' && getCardTintStyle(color)]}>
           <TimerTaskButton task={task} />
           <TimerDial timer={timer} color={color} />
           <TimerControls timer={timer} color={color} />

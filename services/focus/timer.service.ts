@@ -9,6 +9,7 @@ import type { Dependencies } from '@/shared/types/dependencies';
 import type { IdleTimer, TimerDurations, TimerMode, TimerState } from '@/shared/types/focus';
 
 import {
+  addSeconds,
   getElapsedMinutes,
   getNextPhase,
   pausePhase,
@@ -122,11 +123,10 @@ export function stopStopwatch(
       : getElapsedMinutes(timer, now);
     if (minutes === 0) return { timer: toIdleTimer(timer) };
     assertStopwatchHasTask(timer);
-    return {
-      timer: toIdleTimer(timer),
-      session: toSession(timer, now, 'completed', minutes * 60),
-      shouldLogSession: true,
-    };
+    // A correction upwards extends the end, so that the session keeps the day on which it started.
+    const addedMinutes = Math.max(0, minutes - getElapsedMinutes(timer, now));
+    const session = toSession(timer, addSeconds(now, addedMinutes * 60), 'completed', minutes * 60);
+    return { timer: toIdleTimer(timer), session, shouldLogSession: true };
   });
 }
 

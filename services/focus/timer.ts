@@ -177,6 +177,6 @@ function getSecondsUntilEnd({ phaseEndsAt }: RunningTimer, now: Date): number {
   return Math.ceil((Date.parse(phaseEndsAt) - now.getTime()) / 1000);
 }
 
-function addSeconds(time: Date, seconds: number): Date {
+export function addSeconds(time: Date, seconds: number): Date {
   return new Date(time.getTime() + seconds * 1000);
 }

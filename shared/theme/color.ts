@@ -8,18 +8,29 @@ export const MIN_TEXT_CONTRAST = 4.5;
 
 const TINT_FILL_OPACITY = 0.12;
 const TINT_BORDER_OPACITY = 0.28;
+const CARD_FILL_OPACITY = 0.07;
 const LIGHTNESS_STEP_COUNT = 100;
+
+interface TintStyle {
+  backgroundColor: string;
+  borderColor: string;
+}
 
 export function applyOpacity(color: string, opacity: number): string {
   return colord(color).alpha(opacity).toHex();
 }
 
 /** Returns the fill and border of a badge, tile or selected chip whose content has `color`. */
-export function getTintStyle(color: string): { backgroundColor: string; borderColor: string } {
+export function getTintStyle(color: string): TintStyle {
   return {
     backgroundColor: applyOpacity(color, TINT_FILL_OPACITY),
     borderColor: applyOpacity(color, TINT_BORDER_OPACITY),
   };
+}
+
+/** A lighter tint, for a whole card. */
+export function getCardTintStyle(color: string): TintStyle {
+  return { ...getTintStyle(color), backgroundColor: applyOpacity(color, CARD_FILL_OPACITY) };
 }
 
 /** Returns the opaque result of drawing `foreground` at `opacity` over `background`. */

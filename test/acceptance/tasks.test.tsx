@@ -117,7 +117,7 @@ describe('task list', () => {
 
     await renderApp(dependencies);
 
-    expect(screen.getByText('7:00 pm')).toBeOnTheScreen();
+    expect(getControl('Write report, PER-1, 7:00 pm, Inbox')).toBeOnTheScreen();
   });
 
   test('a right swipe completes the task', async () => {

@@ -52,6 +52,18 @@ export async function pressControl(name, role = 'button') {
   await advanceTimers();
 }
 
+export async function renderTab(dependencies, tabName) {
+  await renderApp(dependencies);
+  await pressControl(tabName, 'tab');
+}
+
+/** Moves the fake clock and lets the app's timers notice. */
+export async function advanceClock({ clock }, seconds) {
+  clock.advanceSeconds(seconds);
+  await advanceTimers();
+  await advanceTimers();
+}
+
 export async function typeText(label, text) {
   await fireEvent.changeText(screen.getByLabelText(label), text);
 }

@@ -7,7 +7,7 @@ import {
 import { Card } from '@/shared/components/Card';
 import { ListRow, type ListRowContent } from '@/shared/components/ListRow';
 import { useTheme } from '@/shared/hooks/useTheme';
-import { getTintStyle } from '@/shared/theme/color';
+import { getCardTintStyle } from '@/shared/theme/color';
 
 const BANNERS: Record<'denied' | 'inexact', ListRowContent> = {
   denied: {
@@ -30,7 +30,7 @@ export function PermissionBanner(): ReactElement | null {
   if (status !== 'denied' && status !== 'inexact') return null;
 
   return (
-    <Card style={getTintStyle(colors.warning)}>
+    <Card style={getCardTintStyle(colors.warning)}>
       <ListRow
         {...BANNERS[status]}
         color={colors.warning}

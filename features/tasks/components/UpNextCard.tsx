@@ -11,7 +11,7 @@ import { Touchable } from '@/shared/components/Touchable';
 import { useCurrentTime, useTimeFormatter, useToday } from '@/shared/hooks/useClock';
 import { useServiceQuery } from '@/shared/hooks/useServiceQuery';
 import { useTheme } from '@/shared/hooks/useTheme';
-import { getTintStyle } from '@/shared/theme/color';
+import { getCardTintStyle } from '@/shared/theme/color';
 import { layout } from '@/shared/theme/layout';
 import { spacing } from '@/shared/theme/tokens';
 
@@ -30,7 +30,7 @@ export function UpNextCard({ workspaceId }: UpNextCardProps): ReactElement | nul
   if (!task) return null;
 
   return (
-    <Card style={[layout.row, styles.card, getTintStyle(colors.accent)]}>
+    <Card style={[layout.row, styles.card, getCardTintStyle(colors.accent)]}>
       <Touchable
         aria-label={`Up next: ${task.title}`}
         style={styles.summary}

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getNextOccurrence, REPEAT_UNITS } from '@/services/tasks/recurrence';
 import { addDays, addToDate } from '@/shared/utils/dates';
