@@ -21,6 +21,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e' },
+    { name: 'benchmark', testDir: 'dev/benchmark' },
     {
       name: 'light',
       testDir: 'dev/screenshots',

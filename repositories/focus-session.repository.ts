@@ -1,11 +1,11 @@
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 
 import type { Database } from '@/shared/types/dependencies';
 import type { FocusSession, SessionTiming } from '@/shared/types/focus';
 import type { DateRange } from '@/shared/types/time';
 
 import { focusSessions } from './schema';
-import { isInstantWithin } from './task-conditions';
+import { hasTaskInWorkspace, isInstantWithin } from './task-conditions';
 
 /** Newest first. */
 export function selectTaskSessions(database: Database, taskId: string): FocusSession[] {
@@ -33,7 +33,7 @@ export function selectFocusPeriods(
   range: DateRange,
 ): SessionTiming[] {
   const { startedAt, endedAt, pausedTotalSeconds } = focusSessions;
-  const hasTaskInWorkspace = sql`exists (select 1 from tasks t where t.id = ${focusSessions.taskId} and t.workspace_id = ${workspaceId})`;
+
   return database
     .select({ startedAt, endedAt, pausedTotalSeconds })
     .from(focusSessions)
@@ -41,7 +41,7 @@ export function selectFocusPeriods(
       and(
         isInstantWithin(startedAt, range),
         eq(focusSessions.phase, 'focus'),
-        workspaceId === null ? undefined : hasTaskInWorkspace,
+        hasTaskInWorkspace(focusSessions.taskId, workspaceId),
       ),
     )
     .all();

@@ -5,7 +5,13 @@ import type { DatedCount, DatedGoal, Habit } from '@/shared/types/habit';
 import type { DateRange } from '@/shared/types/time';
 import { requireValue } from '@/shared/utils/assert';
 
+import { aggregateRows } from './json-rows';
 import { habitEntries, habits, habitSchedules } from './schema';
+
+const DATED_COUNTS = aggregateRows<DatedCount>({
+  date: habitEntries.date,
+  count: habitEntries.count,
+});
 
 type HabitRow = typeof habits.$inferSelect;
 
@@ -77,8 +83,8 @@ export function selectHabitEntries(
   habitId: string,
   range?: DateRange,
 ): DatedCount[] {
-  return database
-    .select({ date: habitEntries.date, count: habitEntries.count })
+  const row = database
+    .select({ entries: DATED_COUNTS })
     .from(habitEntries)
     .where(
       and(
@@ -86,7 +92,8 @@ export function selectHabitEntries(
         range && between(habitEntries.date, range.startDate, range.endDate),
       ),
     )
-    .all();
+    .get();
+  return row?.entries ?? [];
 }
 
 export function upsertHabitEntry(

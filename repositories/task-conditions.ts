@@ -25,6 +25,12 @@ export function isInWorkspace(workspaceId: string | null): SQL | undefined {
   return workspaceId === null ? undefined : eq(tasks.workspaceId, workspaceId);
 }
 
+/** Like `isInWorkspace`, for a table that references a task. */
+export function hasTaskInWorkspace(taskId: Column, workspaceId: string | null): SQL | undefined {
+  if (workspaceId === null) return undefined;
+  return sql`exists (select 1 from tasks t where t.id = ${taskId} and t.workspace_id = ${workspaceId})`;
+}
+
 /** Matches an instant that falls on one of the local days of the range. */
 export function isInstantWithin(
   column: Column,

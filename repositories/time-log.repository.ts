@@ -4,8 +4,8 @@ import type { Database } from '@/shared/types/dependencies';
 import type { TimeLog } from '@/shared/types/task';
 import type { DateRange } from '@/shared/types/time';
 
-import { tasks, timeLogs } from './schema';
-import { isInWorkspace } from './task-conditions';
+import { timeLogs } from './schema';
+import { hasTaskInWorkspace } from './task-conditions';
 
 /** Newest first. */
 export function selectTimeLogs(database: Database, taskId: string): TimeLog[] {
@@ -23,15 +23,12 @@ export function sumLoggedMinutes(
   workspaceId: string | null,
   range?: DateRange,
 ): number {
-  // CROSS JOIN fixes time_logs as the outer loop, so SQLite reads only the logs in `range`.
   const row = database
     .select({ minutes: sql<number | null>`sum(${timeLogs.minutes})` })
     .from(timeLogs)
-    .crossJoin(tasks)
     .where(
       and(
-        eq(tasks.id, timeLogs.taskId),
-        isInWorkspace(workspaceId),
+        hasTaskInWorkspace(timeLogs.taskId, workspaceId),
         range && between(timeLogs.date, range.startDate, range.endDate),
       ),
     )

@@ -4,9 +4,27 @@ import type { Database } from '@/shared/types/dependencies';
 import type { TimeEntry } from '@/shared/types/report';
 import type { DateRange } from '@/shared/types/time';
 
+import { aggregateRows } from './json-rows';
 import { projects, tasks, timeLogs, workspaces } from './schema';
 import { isInWorkspace } from './task-conditions';
 import { TASK_KEY } from './task-summary.repository';
+
+const TIME_ENTRIES = aggregateRows<TimeEntry>(
+  {
+    date: timeLogs.date,
+    minutes: timeLogs.minutes,
+    note: timeLogs.note,
+    taskId: tasks.id,
+    taskKey: TASK_KEY,
+    taskTitle: tasks.title,
+    projectId: projects.id,
+    projectName: projects.name,
+    workspaceId: workspaces.id,
+    workspaceName: workspaces.name,
+    workspaceColor: workspaces.color,
+  },
+  sql`${timeLogs.date}, ${timeLogs}.rowid`,
+);
 
 /** The one source of logged time for the Reports screen, the CSV and the PDF. Oldest first. */
 export function selectTimeEntries(
@@ -15,20 +33,8 @@ export function selectTimeEntries(
   { startDate, endDate }: DateRange,
 ): TimeEntry[] {
   // CROSS JOIN fixes the loop order, so SQLite reads only the logs in the range.
-  return database
-    .select({
-      date: timeLogs.date,
-      minutes: timeLogs.minutes,
-      note: timeLogs.note,
-      taskId: tasks.id,
-      taskKey: TASK_KEY,
-      taskTitle: tasks.title,
-      projectId: projects.id,
-      projectName: projects.name,
-      workspaceId: workspaces.id,
-      workspaceName: workspaces.name,
-      workspaceColor: workspaces.color,
-    })
+  const row = database
+    .select({ entries: TIME_ENTRIES })
     .from(timeLogs)
     .crossJoin(tasks)
     .crossJoin(projects)
@@ -42,6 +48,6 @@ export function selectTimeEntries(
         isInWorkspace(workspaceId),
       ),
     )
-    .orderBy(timeLogs.date, sql`${timeLogs}.rowid`)
-    .all();
+    .get();
+  return row?.entries ?? [];
 }

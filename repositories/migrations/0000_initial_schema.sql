@@ -169,7 +169,8 @@ CREATE TABLE `tasks` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `tasks_key` ON `tasks` (`workspace_id`,`key_number`) WHERE is_history_copy = 0;--> statement-breakpoint
-CREATE INDEX `tasks_by_completion` ON `tasks` (`completed_at`,`due_date`,`due_time`);--> statement-breakpoint
+CREATE INDEX `tasks_open` ON `tasks` (`completed_at`,`due_date`,`due_time`,`project_id`,`status`,`priority`) WHERE completed_at is null;--> statement-breakpoint
+CREATE INDEX `tasks_completed` ON `tasks` (`completed_at`) WHERE completed_at is not null;--> statement-breakpoint
 CREATE INDEX `tasks_by_workspace` ON `tasks` (`workspace_id`,`completed_at`,`due_date`);--> statement-breakpoint
 CREATE INDEX `tasks_by_project` ON `tasks` (`project_id`,`completed_at`,`due_date`);--> statement-breakpoint
 CREATE INDEX `tasks_carried_over` ON `tasks` (`completed_at`,`due_date`) WHERE original_due_date is not null;--> statement-breakpoint

@@ -60,9 +60,21 @@ export const tasks = sqliteTable(
     uniqueIndex('tasks_key')
       .on(table.workspaceId, table.keyNumber)
       .where(sql`is_history_copy = 0`),
-    // completed_at is null for open tasks, so each of these three indexes serves both open tasks
-    // by due date and completed tasks by completion time.
-    index('tasks_by_completion').on(table.completedAt, table.dueDate, table.dueTime),
+    // Covers the columns by which open tasks are counted and filtered, and holds no history.
+    index('tasks_open')
+      .on(
+        table.completedAt,
+        table.dueDate,
+        table.dueTime,
+        table.projectId,
+        table.status,
+        table.priority,
+      )
+      .where(sql`completed_at is null`),
+    index('tasks_completed')
+      .on(table.completedAt)
+      .where(sql`completed_at is not null`),
+    // Each of these two serves open tasks by due date and completed tasks by completion time.
     index('tasks_by_workspace').on(table.workspaceId, table.completedAt, table.dueDate),
     index('tasks_by_project').on(table.projectId, table.completedAt, table.dueDate),
     index('tasks_carried_over')

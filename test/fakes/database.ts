@@ -1,8 +1,8 @@
-import { createDatabase } from '@/shared/utils/database';
 import type { Database as SqlJsDatabase } from 'sql.js';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 import type { Database } from '@/shared/types/dependencies';
+import { createDatabase } from '@/shared/utils/database';
 
 export interface MemoryDatabase {
   database: Database;
