@@ -2,6 +2,7 @@ import { and, eq, gte, min, notInArray, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/shared/types/dependencies';
 import type { OpenTaskStatus, TaskStatus, TaskSummary } from '@/shared/types/task';
+import { requireValue } from '@/shared/utils/assert';
 
 import { tasks } from './schema';
 import { BY_NEWEST_COMPLETION, IS_ACTIVE, IS_COMPLETED, isInWorkspace } from './task-conditions';
@@ -15,9 +16,13 @@ export interface BoardFilter {
 
 const BY_BOARD_ORDER = [sql`${tasks.boardOrder}`, sql`${tasks.id}`];
 
-function isInColumn({ workspaceId, projectId }: BoardFilter, status: TaskStatus): SQL | undefined {
+function matchesFilter({ workspaceId, projectId }: BoardFilter): SQL | undefined {
+  return projectId === null ? isInWorkspace(workspaceId) : eq(tasks.projectId, projectId);
+}
+
+function isInColumn(filter: BoardFilter, status: TaskStatus): SQL | undefined {
   return and(
-    projectId === null ? isInWorkspace(workspaceId) : eq(tasks.projectId, projectId),
+    matchesFilter(filter),
     status === 'done' ? IS_COMPLETED : and(eq(tasks.status, status), IS_ACTIVE),
   );
 }
@@ -35,12 +40,25 @@ export function selectColumnTasks(
   });
 }
 
-export function countColumnTasks(
+export function countTasksByStatus(
   database: Database,
   filter: BoardFilter,
-  status: TaskStatus,
-): number {
-  return countTasks(database, isInColumn(filter, status));
+): Record<TaskStatus, number> {
+  const countStatus = (status: OpenTaskStatus): SQL<number> =>
+    sql`count(*) filter (where ${eq(tasks.status, status)})`;
+  const openCounts = database
+    .select({
+      todo: countStatus('todo'),
+      in_progress: countStatus('in_progress'),
+      in_review: countStatus('in_review'),
+    })
+    .from(tasks)
+    .where(and(matchesFilter(filter), IS_ACTIVE))
+    .get();
+  return {
+    ...requireValue(openCounts, 'row of status counts'),
+    done: countTasks(database, isInColumn(filter, 'done')),
+  };
 }
 
 /** Returns the lowest `boardOrder` from `lowerBound` in the unfiltered column, or null. */

@@ -12,4 +12,6 @@ export async function migrateDatabase(database: Database): Promise<void> {
   database.run(sql`pragma foreign_keys = off`);
   await migrate(database as ExpoSQLiteDatabase, migrations);
   database.run(sql`pragma foreign_keys = on`);
+  // Up to 32 MB. With the default 2 MB, a search of a long history reads the whole file each time.
+  database.run(sql`pragma cache_size = -32000`);
 }

@@ -86,7 +86,9 @@ function matchesChips({ projectId, labelId, priority }: SearchFilter): SQL | und
 
 /** instr has no wildcards, so `%` and `_` are ordinary characters. */
 function containsWord(word: string): SQL {
-  return sql`(instr(${tasks.searchText}, ${word}) or +${tasks.id} in (select task_id from subtasks s where instr(s.search_text, ${word})))`;
+  return sql`(instr(${tasks.searchText}, ${word}) or +${tasks}.rowid in (
+    select parent.rowid from subtasks s cross join tasks parent on parent.id = s.task_id
+    where instr(s.search_text, ${word})))`;
 }
 
 /** Matches the start of a key ("acm", "acme-4") or of its number ("42"). */

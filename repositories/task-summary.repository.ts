@@ -83,8 +83,10 @@ export function selectTaskSummary(database: Database, taskId: string): TaskSumma
 }
 
 export function selectTaskPage(database: Database, query: TaskSummaryQuery): TaskPage {
+  const pageTasks = selectTaskSummaries(database, query);
+  const isPageFull = pageTasks.length === query.limit;
   return {
-    tasks: selectTaskSummaries(database, query),
-    totalCount: countTasks(database, query.condition),
+    tasks: pageTasks,
+    totalCount: isPageFull ? countTasks(database, query.condition) : pageTasks.length,
   };
 }

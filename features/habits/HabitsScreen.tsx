@@ -10,6 +10,7 @@ import { FloatingButton } from '@/shared/components/FloatingButton';
 import { ProportionBar } from '@/shared/components/ProportionBar';
 import { Text } from '@/shared/components/Text';
 import { useToday } from '@/shared/hooks/useClock';
+import { useIsFirstPaint } from '@/shared/hooks/useIsFirstPaint';
 import { useOverlays } from '@/shared/hooks/useOverlays';
 import { useServiceQuery } from '@/shared/hooks/useServiceQuery';
 import { layout } from '@/shared/theme/layout';
@@ -20,12 +21,17 @@ import { HabitCounterCard } from './components/HabitCounterCard';
 import { HabitSheet } from './components/HabitSheet';
 import { InactiveHabitSection } from './components/InactiveHabitSection';
 
+const VISIBLE_CARD_COUNT = 7;
+
 export function HabitsScreen(): ReactElement {
   const { openSheet } = useOverlays();
   const today = useToday();
   const habits = useServiceQuery('habitSummaries', listHabitSummaries, today);
   const activeHabits = habits.filter((habit) => !habit.archived);
   const scheduledHabits = activeHabits.filter((habit) => habit.currentDay.isScheduled);
+  const mountedHabits = useIsFirstPaint()
+    ? scheduledHabits.slice(0, VISIBLE_CARD_COUNT)
+    : scheduledHabits;
   const doneCount = scheduledHabits.filter((habit) => isGoalMet(habit.currentDay)).length;
   const openNewHabit = (): void => openSheet(<HabitSheet />);
 
@@ -60,7 +66,7 @@ export function HabitsScreen(): ReactElement {
             message="Nothing is scheduled today, and your streaks are safe."
           />
         )}
-        {scheduledHabits.map((habit) => (
+        {mountedHabits.map((habit) => (
           <HabitCounterCard key={habit.id} habit={habit} />
         ))}
         <InactiveHabitSection

@@ -1,5 +1,5 @@
 import {
-  countColumnTasks,
+  countTasksByStatus,
   findLowestBoardOrder,
   renumberColumn,
   selectColumnTasks,
@@ -10,12 +10,7 @@ import { runTransaction } from '@/repositories/transaction';
 import { setTaskStatus, type StatusChange } from '@/services/tasks/task-status.service';
 import { saveTaskChanges } from '@/services/tasks/task.service';
 import type { Database, Dependencies } from '@/shared/types/dependencies';
-import {
-  TASK_STATUSES,
-  type OpenTaskStatus,
-  type TaskStatus,
-  type TaskSummary,
-} from '@/shared/types/task';
+import type { OpenTaskStatus, TaskStatus, TaskSummary } from '@/shared/types/task';
 
 export type { BoardFilter };
 
@@ -40,9 +35,7 @@ export function listColumnTasks(
 }
 
 export function getColumnCounts({ database }: Dependencies, filter: BoardFilter): ColumnCounts {
-  return Object.fromEntries(
-    TASK_STATUSES.map((status) => [status, countColumnTasks(database, filter, status)]),
-  ) as ColumnCounts;
+  return countTasksByStatus(database, filter);
 }
 
 export function moveCard(

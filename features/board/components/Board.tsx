@@ -19,6 +19,7 @@ import {
   type BoardFilter,
   type BoardPosition,
 } from '@/services/board/board.service';
+import { useIsFirstPaint } from '@/shared/hooks/useIsFirstPaint';
 import { useServiceQuery } from '@/shared/hooks/useServiceQuery';
 import { layout } from '@/shared/theme/layout';
 import { spacing } from '@/shared/theme/tokens';
@@ -33,6 +34,8 @@ import { CardFace } from './BoardCard';
 import { BoardColumn } from './BoardColumn';
 import { StatusTiles } from './StatusTiles';
 
+const VISIBLE_COLUMN_COUNT = 2;
+
 interface BoardProps {
   filter: BoardFilter;
   onAddTask: (status: OpenTaskStatus) => void;
@@ -43,6 +46,9 @@ export function Board({ filter, onAddTask }: BoardProps): ReactElement {
   const runMutation = useRunMutation();
   const showStatusChangeToast = useStatusChangeToast();
   const counts = useServiceQuery('columnCounts', getColumnCounts, filter);
+  const mountedStatuses = useIsFirstPaint()
+    ? TASK_STATUSES.slice(0, VISIBLE_COLUMN_COUNT)
+    : TASK_STATUSES;
   const columnWidth = getColumnWidth(boardWidth);
   const columnStride = getColumnStride(boardWidth);
 
@@ -89,7 +95,7 @@ export function Board({ filter, onAddTask }: BoardProps): ReactElement {
             setVisibleColumnIndex(Math.round(nativeEvent.contentOffset.x / columnStride));
           }}
         >
-          {TASK_STATUSES.map((status) => (
+          {mountedStatuses.map((status) => (
             <BoardColumn
               key={status}
               ref={(handle) => registerColumn(status, handle)}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TaskKey } from '@/features/common/components/TaskKey';
@@ -17,6 +17,7 @@ import { layout } from '@/shared/theme/layout';
 import { radii, spacing } from '@/shared/theme/tokens';
 import { TASK_STATUSES, type TaskSummary } from '@/shared/types/task';
 import { getScreenReaderActionProps } from '@/shared/utils/accessibility';
+import { arePropsEqualByValue } from '@/shared/utils/memo';
 
 interface CardProps {
   task: TaskSummary;
@@ -27,7 +28,11 @@ interface BoardCardProps extends CardProps {
   onMove: (task: TaskSummary, position: BoardPosition) => void;
 }
 
-export function BoardCard({ task, showsWorkspace, onMove }: BoardCardProps): ReactElement {
+export const BoardCard = memo(function BoardCard({
+  task,
+  showsWorkspace,
+  onMove,
+}: BoardCardProps): ReactElement {
   const navigation = useNavigation();
   const { accessibilityLabel } = useTaskDescription(task, false);
   const moveActions = TASK_STATUSES.map((status) => ({
@@ -46,7 +51,7 @@ export function BoardCard({ task, showsWorkspace, onMove }: BoardCardProps): Rea
       <CardFace task={task} showsWorkspace={showsWorkspace} />
     </Touchable>
   );
-}
+}, arePropsEqualByValue);
 
 export function CardFace({
   task,

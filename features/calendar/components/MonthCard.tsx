@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/features/common/hooks/useSettings';
@@ -14,6 +14,7 @@ import { radii, spacing } from '@/shared/theme/tokens';
 import type { LocalDate } from '@/shared/types/time';
 import { getMonthBounds } from '@/shared/utils/dates';
 import { formatCount } from '@/shared/utils/format';
+import { arePropsEqualByValue } from '@/shared/utils/memo';
 
 interface MonthCardProps {
   selectedDate: LocalDate;
@@ -26,33 +27,18 @@ export function MonthCard({
   onSelectDate,
   onMonthChange,
 }: MonthCardProps): ReactElement {
-  const { colors } = useTheme();
   const { weekStart, selectedWorkspaceId } = useSettings();
   const month = getMonthBounds(selectedDate).startDate;
   const markers = useServiceQuery('monthMarkers', getMonthMarkers, selectedWorkspaceId, month);
 
-  const renderDay = (date: LocalDate): ReactElement => {
-    const marker = markers[date];
-    return (
-      <DayCell
-        date={date}
-        isSelected={date === selectedDate}
-        description={marker && describeMarker(marker)}
-        onSelect={onSelectDate}
-      >
-        <View style={styles.dots}>
-          {marker?.priorities.map((priority, dotIndex) => (
-            <ColorDot key={dotIndex} color={colors.priorityMarks[priority]} size={5} />
-          ))}
-          {marker && marker.openCount > marker.priorities.length && (
-            <Text variant="caption" weight="bold" allowFontScaling={false} style={styles.plus}>
-              +
-            </Text>
-          )}
-        </View>
-      </DayCell>
-    );
-  };
+  const renderDay = (date: LocalDate): ReactElement => (
+    <MarkedDayCell
+      date={date}
+      marker={markers[date]}
+      isSelected={date === selectedDate}
+      onSelect={onSelectDate}
+    />
+  );
 
   return (
     <Card style={styles.card}>
@@ -65,6 +51,41 @@ export function MonthCard({
     </Card>
   );
 }
+
+interface MarkedDayCellProps {
+  date: LocalDate;
+  marker: DayMarker | undefined;
+  isSelected: boolean;
+  onSelect: (date: LocalDate) => void;
+}
+
+const MarkedDayCell = memo(function MarkedDayCell({
+  date,
+  marker,
+  isSelected,
+  onSelect,
+}: MarkedDayCellProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <DayCell
+      date={date}
+      isSelected={isSelected}
+      description={marker && describeMarker(marker)}
+      onSelect={onSelect}
+    >
+      <View style={styles.dots}>
+        {marker?.priorities.map((priority, dotIndex) => (
+          <ColorDot key={dotIndex} color={colors.priorityMarks[priority]} size={5} />
+        ))}
+        {marker && marker.openCount > marker.priorities.length && (
+          <Text variant="caption" weight="bold" allowFontScaling={false} style={styles.plus}>
+            +
+          </Text>
+        )}
+      </View>
+    </DayCell>
+  );
+}, arePropsEqualByValue);
 
 function describeMarker({ openCount, priorities: [highestPriority] }: DayMarker): string {
   const countText = formatCount(openCount, 'task');

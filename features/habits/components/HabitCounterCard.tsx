@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedReaction,
@@ -25,6 +25,7 @@ import { useTheme } from '@/shared/hooks/useTheme';
 import { layout } from '@/shared/theme/layout';
 import { motion, radii, sizes, spacing } from '@/shared/theme/tokens';
 import { formatDate } from '@/shared/utils/dates';
+import { arePropsEqualByValue } from '@/shared/utils/memo';
 
 import { DayRing } from './DayRing';
 import { HabitCountSheet } from './HabitCountSheet';
@@ -34,7 +35,9 @@ interface HabitCounterCardProps {
   habit: HabitSummary;
 }
 
-export function HabitCounterCard({ habit }: HabitCounterCardProps): ReactElement {
+export const HabitCounterCard = memo(function HabitCounterCard({
+  habit,
+}: HabitCounterCardProps): ReactElement {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { openSheet } = useOverlays();
@@ -125,7 +128,7 @@ export function HabitCounterCard({ habit }: HabitCounterCardProps): ReactElement
       </Touchable>
     </Card>
   );
-}
+}, arePropsEqualByValue);
 
 const styles = StyleSheet.create({
   card: {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PeriodReport } from '@/services/reports/report.service';
@@ -16,6 +16,7 @@ import { layout } from '@/shared/theme/layout';
 import { sizes, spacing } from '@/shared/theme/tokens';
 import type { ProjectTotal } from '@/shared/types/report';
 import { formatMinutes } from '@/shared/utils/format';
+import { arePropsEqualByValue } from '@/shared/utils/memo';
 
 interface ProjectTimeSectionProps {
   report: PeriodReport;
@@ -48,7 +49,11 @@ interface ProjectTimeRowProps {
   fraction: number;
 }
 
-function ProjectTimeRow({ project, label, fraction }: ProjectTimeRowProps): ReactElement {
+const ProjectTimeRow = memo(function ProjectTimeRow({
+  project,
+  label,
+  fraction,
+}: ProjectTimeRowProps): ReactElement {
   const navigation = useNavigation();
   const color = useTheme().colors.swatches[project.color];
   const [isExpanded, setIsExpanded] = useState(false);
@@ -89,7 +94,7 @@ function ProjectTimeRow({ project, label, fraction }: ProjectTimeRowProps): Reac
       )}
     </View>
   );
-}
+}, arePropsEqualByValue);
 
 const styles = StyleSheet.create({
   expanded: { paddingBottom: spacing.lg },

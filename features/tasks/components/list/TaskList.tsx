@@ -6,6 +6,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { QuickActionsSheet } from '@/features/tasks/components/sheets/QuickActionsSheet';
 import { useTaskActions } from '@/features/tasks/hooks/useTaskActions';
 import type { TaskGroup } from '@/services/tasks/task-groups';
+import { useIsFirstPaint } from '@/shared/hooks/useIsFirstPaint';
 import { useOverlays } from '@/shared/hooks/useOverlays';
 import { useTimeout } from '@/shared/hooks/useTimeout';
 import { LIST_BOTTOM_PADDING, motion } from '@/shared/theme/tokens';
@@ -51,6 +52,7 @@ export function TaskList({
   onScroll,
 }: TaskListProps): ReactElement {
   const { openTask, toggleTaskDone, requestTaskDeletion } = useTaskActions();
+  const isFirstPaint = useIsFirstPaint();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<TaskListItem>>(null);
   const { openSheet } = useOverlays();
@@ -114,6 +116,7 @@ export function TaskList({
       ListHeaderComponent={header}
 
       ListEmptyComponent={emptyView}
+      drawDistance={isFirstPaint ? 0 : undefined}
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

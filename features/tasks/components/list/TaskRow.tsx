@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withDelay, withTiming } from 'react-native-reanimated';
 
@@ -13,6 +13,7 @@ import { layout } from '@/shared/theme/layout';
 import { motion, radii, spacing } from '@/shared/theme/tokens';
 import type { TaskSummary } from '@/shared/types/task';
 import { getScreenReaderActionProps } from '@/shared/utils/accessibility';
+import { arePropsEqualByValue } from '@/shared/utils/memo';
 
 import { SwipeRow } from './SwipeRow';
 
@@ -31,7 +32,7 @@ interface TaskRowProps {
   onDelete: (task: TaskSummary) => void;
 }
 
-export function TaskRow({
+export const TaskRow = memo(function TaskRow({
   task,
   isDateImplied,
   isToggling,
@@ -100,7 +101,7 @@ export function TaskRow({
       </Animated.View>
     </SwipeRow>
   );
-}
+}, arePropsEqualByValue);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.gutter },
