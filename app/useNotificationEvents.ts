@@ -16,9 +16,9 @@ export function useNotificationTaps(): void {
 
   const openTarget = useEffectEvent((notificationId: string) => {
     const target = parseNotificationId(notificationId);
-    if (target?.kind === 'timer') navigation.navigate('Tabs', { screen: 'Focus' }, { pop: true });
-    if (target?.kind === 'habit') navigation.navigate('HabitDetail', { habitId: target.entityId });
-    if (target?.kind === 'task') navigation.navigate('TaskDetail', { taskId: target.entityId });
+    if (target?.topic === 'timer') navigation.navigate('Tabs', { screen: 'Focus' }, { pop: true });
+    if (target?.topic === 'habit') navigation.navigate('HabitDetail', { habitId: target.entityId });
+    if (target?.topic === 'task') navigation.navigate('TaskDetail', { taskId: target.entityId });
   });
 
   useEffect(() => notifier.addTapListener((id) => openTarget(id)), [notifier]);

@@ -2,11 +2,11 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { Clock } from '@/shared/types/dependencies';
-import type { NotificationKind, Notifier, PermissionStatus } from '@/shared/types/notifications';
+import type { NotificationTopic, Notifier, PermissionStatus } from '@/shared/types/notifications';
 import { parseNotificationId } from '@/shared/utils/notification-id';
 
 // A channel's sound and importance are fixed once it exists, so a change needs a new version.
-const CHANNELS: Record<NotificationKind, { id: string; name: string }> = {
+const CHANNELS: Record<NotificationTopic, { id: string; name: string }> = {
   timer: { id: 'timer-v1', name: 'Focus timer' },
   habit: { id: 'habits-v1', name: 'Habit reminders' },
   task: { id: 'tasks-v1', name: 'Task reminders' },
@@ -90,7 +90,7 @@ function createTrigger(
   fireAt: Date,
   repeatWeekday: number | undefined,
 ): Notifications.NotificationTriggerInput {
-  const channelId = CHANNELS[parseNotificationId(id)?.kind ?? 'task'].id;
+  const channelId = CHANNELS[parseNotificationId(id)?.topic ?? 'task'].id;
   if (repeatWeekday === undefined) {
     // iOS truncates the date to whole seconds, which would fire before the phase has ended.
     return {

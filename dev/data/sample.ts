@@ -7,7 +7,7 @@ import { setTaskStatus } from '@/services/tasks/task-status.service';
 import { createTimeLog } from '@/services/tasks/time-log.service';
 import { createLabel } from '@/services/workspaces/label.service';
 import {
-  archiveWorkspace,
+  markWorkspaceArchived,
   createWorkspace,
   listWorkspaces,
   switchWorkspace,
@@ -35,7 +35,7 @@ export function seedSampleData(dependencies: Dependencies): void {
     seedSampleHabits(dependencies, HISTORY_DAY_COUNT);
     seedCompletedWork(dependencies);
     for (const task of CURRENT_TASKS) seedTask(dependencies, task);
-    archiveWorkspace(dependencies, getWorkspaceId(dependencies, 'CON'));
+    markWorkspaceArchived(dependencies, getWorkspaceId(dependencies, 'CON'));
     switchWorkspace(dependencies, null);
   });
 }

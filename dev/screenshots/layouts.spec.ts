@@ -34,6 +34,26 @@ test('large phone', async ({ preview, page }) => {
   await captureMainScreens(preview, 'large');
 });
 
+test('large system text', async ({ preview }) => {
+  await preview.openScenario('sample', { fontScale: '2' });
+  await captureMainScreens(preview, 'large-text');
+});
+
+test('forms in the space above an open keyboard', async ({ preview, page }) => {
+  await page.setViewportSize({ width: 390, height: 508 });
+  await preview.openScenario('sample');
+  await preview.tapControl('Habits', 'tab');
+  await preview.tapControl('Add habit');
+  await captureScreen(preview, 'keyboard-habit');
+  await preview.closeSheet();
+  await preview.tapControl('Tasks', 'tab');
+  await preview.tapControl('Add task');
+  await preview.fillField('New task', 'Call the bank every friday 7pm !high #Finance @phone');
+  await captureScreen(preview, 'keyboard-quick-add');
+  await preview.closeSheet();
+  await captureScreen(preview, 'keyboard-discard');
+});
+
 test('longest text', async ({ preview }) => {
   await preview.openScenario('long-text');
   await captureMainScreens(preview, 'long-text');

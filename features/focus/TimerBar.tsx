@@ -9,7 +9,7 @@ import { IconButton } from '@/shared/components/IconButton';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { useTheme } from '@/shared/hooks/useTheme';
-import { getTintStyle } from '@/shared/theme/color';
+import { getCardTintStyle } from '@/shared/theme/color';
 import { layout } from '@/shared/theme/layout';
 import { sizes, spacing } from '@/shared/theme/tokens';
 import type { TimerState } from '@/shared/types/focus';
@@ -36,7 +36,7 @@ export function TimerBar({ onPress }: TimerBarProps): ReactElement | null {
 
   return (
     <View style={styles.container}>
-      <Card style={[styles.bar, getTintStyle(color)]}>
+      <Card style={[styles.bar, getCardTintStyle(color)]}>
         <Touchable aria-label={`Open timer: ${title}`} style={styles.summary} onPress={onPress}>
           <BarDigits timer={timer} color={color} />
           <Text weight="medium" isFixedSize numberOfLines={1} style={layout.fill}>

@@ -52,7 +52,7 @@ export function QuickAddSheet({ isTaskListed, ...defaults }: QuickAddSheetProps)
           ref={inputRef}
           label="New task"
           isLabelHidden
-          placeholder="Call the bank tomorrow 7pm !high"
+          placeholder="What needs doing?"
           autoFocus
           multiline
           returnKeyType="done"
@@ -78,7 +78,7 @@ export function QuickAddSheet({ isTaskListed, ...defaults }: QuickAddSheetProps)
             numberOfLines={2}
             style={layout.fill}
           >
-            {title || 'Add a date, #project or @label'}
+            {title || 'Try fri 3pm, !high, #project or @label'}
           </Text>
         </View>
         <DraftChips draft={draft} />

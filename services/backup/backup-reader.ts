@@ -13,9 +13,15 @@ import {
 
 const MAX_QUOTED_LENGTH = 40;
 
+const FORMAT_DESCRIPTIONS: Record<string, string> = {
+  date: 'a real date written as year-month-day',
+  time: 'a real time written like 09:30',
+  datetime: 'a real date and time written like 2027-01-08T09:30:00Z',
+};
+
 /** The fields that every version of the format has. */
 const envelopeSchema = z.object({
-  version: z.int().min(1),
+  version: z.coerce.number().int().min(1),
   exportedAt: z.string(),
   workspaces: z.array(z.unknown()),
 });
@@ -64,7 +70,8 @@ function decodeText(bytes: Uint8Array): string {
   }
 }
 
-function describeIssue({ path, input }: z.core.$ZodIssue): string {
+function describeIssue(issue: z.core.$ZodIssue): string {
+  const { path, input } = issue;
   const [collectionName, recordIndex, ...fieldPath] = path;
   const record =
     typeof recordIndex === 'number' &&
@@ -75,6 +82,8 @@ function describeIssue({ path, input }: z.core.$ZodIssue): string {
   if (input === undefined) return `${subject} is missing.`;
   if (typeof input === 'string' && input.length > MAX_QUOTED_LENGTH)
     return `${subject} is too long.`;
+  const expectedForm = issue.code === 'invalid_format' && FORMAT_DESCRIPTIONS[issue.format];
+  if (expectedForm) return `${subject}, “${String(input)}”, isn’t ${expectedForm}.`;
   return `${subject} can’t be ${JSON.stringify(input).slice(0, MAX_QUOTED_LENGTH + 2)}.`;
 }
 

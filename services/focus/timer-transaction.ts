@@ -18,7 +18,7 @@ export interface EndedSession {
   loggedTaskKey: string | null;
 }
 
-export interface TimerChange {
+interface TimerChange {
   timer: TimerState;
   /** The session that the change ends. */
   session?: FocusSession;

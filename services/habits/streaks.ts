@@ -97,6 +97,7 @@ function evaluateDays(
         count: counts.get(day) ?? 0,
         goalCount: goal.goalCount,
         isScheduled: goal.weekdays.includes((day + EPOCH_WEEKDAY) % 7),
+        isBeforeStart: day < goal.firstDay,
       });
   }
   return days;

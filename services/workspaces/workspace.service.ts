@@ -32,7 +32,7 @@ export function listWorkspaces({ database }: Dependencies): Workspace[] {
   return selectWorkspaces(database);
 }
 
-export function listActiveWorkspaces({ database }: Dependencies): Workspace[] {
+function listActiveWorkspaces({ database }: Dependencies): Workspace[] {
   return selectWorkspaces(database).filter((workspace) => !workspace.archived);
 }
 
@@ -120,7 +120,7 @@ export function switchWorkspace({ database }: Dependencies, workspaceId: string 
   updateSettings(database, { selectedWorkspaceId: workspaceId });
 }
 
-export function archiveWorkspace(dependencies: Dependencies, workspaceId: string): void {
+export function markWorkspaceArchived(dependencies: Dependencies, workspaceId: string): void {
   const { database } = dependencies;
   runTransaction(database, () => {
     assertWorkspaceIsRemovable(dependencies, workspaceId);
@@ -131,7 +131,7 @@ export function archiveWorkspace(dependencies: Dependencies, workspaceId: string
   });
 }
 
-export function unarchiveWorkspace(dependencies: Dependencies, workspaceId: string): void {
+export function markWorkspaceActive(dependencies: Dependencies, workspaceId: string): void {
   runTransaction(dependencies.database, () => {
     updateWorkspace(dependencies.database, workspaceId, { archived: false });
     carryOverTasks(dependencies);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsNarrowWindow } from '@/shared/hooks/useIsNarrowWindow';
 import { useTheme } from '@/shared/hooks/useTheme';
 import { layout } from '@/shared/theme/layout';
 import { radii } from '@/shared/theme/tokens';
@@ -25,18 +26,28 @@ export function DropdownButton({
   onPress,
 }: DropdownButtonProps): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowWindow();
   return (
     <Touchable
       aria-label={`${label}: ${value}`}
       hitSlop={2}
-      style={[styles.button, { backgroundColor: colors.card, borderColor: colors.border }]}
+      style={[
+        styles.button,
+        isNarrow && styles.narrowButton,
+        { backgroundColor: colors.card, borderColor: colors.border },
+      ]}
       onPress={onPress}
     >
       {dotColor !== undefined && <ColorDot color={dotColor} />}
-      <Text variant="control" isFixedSize numberOfLines={1} style={layout.shrink}>
+      <Text
+        variant={isNarrow ? 'badge' : 'control'}
+        isFixedSize
+        numberOfLines={1}
+        style={layout.shrink}
+      >
         {value}
       </Text>
-      <Icon name="chevron-down" size={16} />
+      <Icon name="chevron-down" size={isNarrow ? 12 : 16} />
     </Touchable>
   );
 }
@@ -53,4 +64,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     borderWidth: 1,
   },
+  narrowButton: { gap: 3, paddingLeft: 10, paddingRight: 6 },
 });

@@ -9,7 +9,7 @@ import { formatInteger } from '@/shared/utils/format';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface PillProps extends Pick<TouchableProps, 'role' | 'onLayout'> {
+interface PillProps extends Pick<TouchableProps, 'role'> {
   label: string;
   /** Shown after the label unless it is 0. */
   count?: number;

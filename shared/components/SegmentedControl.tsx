@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
 
+import { useIsNarrowWindow } from '@/shared/hooks/useIsNarrowWindow';
 import { useTheme } from '@/shared/hooks/useTheme';
 import { layout } from '@/shared/theme/layout';
 import { motion, radii, sizes } from '@/shared/theme/tokens';
@@ -28,6 +29,7 @@ export function SegmentedControl<Value extends string>({
   onSelect,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
+  const compactVariant = useIsNarrowWindow() ? 'caption' : 'metadata';
   const selectedIndex = values.indexOf(selectedValue);
   const animatedIndex = useDerivedValue(() => withSpring(selectedIndex, motion.spring));
   const thumbStyle = useAnimatedStyle(() => ({
@@ -53,7 +55,7 @@ export function SegmentedControl<Value extends string>({
           onPress={() => onSelect(value)}
         >
           <Text
-            variant={values.length > 3 ? 'metadata' : 'control'}
+            variant={values.length > 3 ? compactVariant : 'control'}
             weight="semibold"
             color={value === selectedValue ? colors.onAccent : colors.textMuted}
             isFixedSize

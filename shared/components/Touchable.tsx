@@ -45,8 +45,8 @@ export function Touchable({
     <AnimatedTouchable
       role={role}
       style={[
-        style,
         pressableProps.disabled && { opacity: DISABLED_OPACITY },
+        style,
         { transform: [{ scale }] },
       ]}
       onPressIn={() => animateScale(PRESSED_SCALE)}

@@ -90,7 +90,7 @@ export function createTheme(settings: ThemeSettings, systemScheme: ColorScheme):
 }
 
 /** Returns the scheme that `settings` require, or null if they follow the system. */
-export function getForcedScheme({
+function getForcedScheme({
   trueBlack,
   customColors,
   colorScheme,

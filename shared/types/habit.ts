@@ -4,7 +4,7 @@ import type { Instant, LocalDate, LocalTime } from './time';
 export const MAX_GOAL_COUNT = 99;
 export const MAX_ENTRY_COUNT = 9999;
 
-export interface HabitGoal {
+interface HabitGoal {
   goalCount: number;
   /** Ascending; 0 is Sunday. */
   weekdays: number[];
@@ -37,4 +37,6 @@ export interface DatedCount {
 export interface HabitDay extends DatedCount {
   goalCount: number;
   isScheduled: boolean;
+  /** True before the habit's first schedule. Such a day can be filled in, but was not missed. */
+  isBeforeStart: boolean;
 }

@@ -1,7 +1,7 @@
 import type { Instant } from './time';
 
-export const NOTIFICATION_KINDS = ['timer', 'habit', 'task'] as const;
-export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+export const NOTIFICATION_TOPICS = ['timer', 'habit', 'task'] as const;
+export type NotificationTopic = (typeof NOTIFICATION_TOPICS)[number];
 
 /** `undetermined` means that the system can still show its permission prompt. */
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';

@@ -7,7 +7,7 @@ export const SWATCH_IDS = [...THEME_IDS, 'red'] as const;
 export type SwatchId = (typeof SWATCH_IDS)[number];
 
 export const COLOR_SCHEME_PREFERENCES = ['system', 'light', 'dark'] as const;
-export type ColorSchemePreference = (typeof COLOR_SCHEME_PREFERENCES)[number];
+type ColorSchemePreference = (typeof COLOR_SCHEME_PREFERENCES)[number];
 
 /** Both values are `#RRGGBB`. */
 export interface CustomColors {

@@ -1,18 +1,18 @@
-import { NOTIFICATION_KINDS, type NotificationKind } from '@/shared/types/notifications';
+import { NOTIFICATION_TOPICS, type NotificationTopic } from '@/shared/types/notifications';
 
 /** `variant` tells apart the requests of one entity and must not contain a colon. */
 export function createNotificationId(
-  kind: NotificationKind,
+  topic: NotificationTopic,
   variant: string | number,
   entityId: string,
 ): string {
-  return `${kind}:${variant}:${entityId}`;
+  return `${topic}:${variant}:${entityId}`;
 }
 
 export function parseNotificationId(
   id: string,
-): { kind: NotificationKind; entityId: string } | null {
-  const [kindText, , ...entityIdParts] = id.split(':');
-  const kind = NOTIFICATION_KINDS.find((candidate) => candidate === kindText);
-  return kind ? { kind, entityId: entityIdParts.join(':') } : null;
+): { topic: NotificationTopic; entityId: string } | null {
+  const [topicText, , ...entityIdParts] = id.split(':');
+  const topic = NOTIFICATION_TOPICS.find((candidate) => candidate === topicText);
+  return topic ? { topic, entityId: entityIdParts.join(':') } : null;
 }

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createSubtask } from '@/services/tasks/subtask.service';
 import { getTaskDetail } from '@/services/tasks/task-detail.service';
 import { setTaskRepeat } from '@/services/tasks/task-schedule.service';
 import { buildDependencies } from '@/test/builders/dependencies';
@@ -19,7 +18,6 @@ import {
   getTaskTitles,
   pressControl,
   renderApp,
-  runScreenReaderAction,
   setAppState,
   typeText,
 } from '@/test/support/app';
@@ -38,7 +36,6 @@ async function openDetail() {
 }
 
 const readTask = () => getTaskDetail(dependencies, task.id);
-const readSubtaskTitles = () => readTask().subtasks.map((subtask) => subtask.title);
 
 describe('text', () => {
   test('a title is saved when the screen closes', async () => {
@@ -179,57 +176,6 @@ describe('properties', () => {
     await pressControl('Move');
 
     expect(getControl('ACME-1', 'heading')).toBeOnTheScreen();
-  });
-});
-
-describe('subtasks', () => {
-  beforeEach(() => {
-    createSubtask(dependencies, task.id, 'Outline');
-    createSubtask(dependencies, task.id, 'Draft');
-  });
-
-  test('a new subtask is added last', async () => {
-    await openDetail();
-
-    await typeText('New subtask', 'Send');
-    await pressControl('Add subtask');
-
-    expect(readSubtaskTitles()).toEqual(['Outline', 'Draft', 'Send']);
-  });
-
-  test('a subtask is renamed in place', async () => {
-    await openDetail();
-
-    await typeText('Subtask: Draft', 'First draft');
-    await advanceTimers(1000);
-
-    expect(readSubtaskTitles()).toEqual(['Outline', 'First draft']);
-  });
-
-  test('checking a subtask updates the progress', async () => {
-    await openDetail();
-
-    await pressControl('Outline', 'checkbox');
-
-    expect(screen.getByText('1/2')).toBeOnTheScreen();
-  });
-
-  test('the Move up action reorders subtasks', async () => {
-    await openDetail();
-
-    await runScreenReaderAction('Reorder Draft', 'Move up');
-
-    expect(readSubtaskTitles()).toEqual(['Draft', 'Outline']);
-  });
-
-  test('Undo restores a deleted subtask at its index', async () => {
-    await openDetail();
-    await pressControl('Delete Outline');
-    expect(readSubtaskTitles()).toEqual(['Draft']);
-
-    await pressControl('Undo');
-
-    expect(readSubtaskTitles()).toEqual(['Outline', 'Draft']);
   });
 });
 

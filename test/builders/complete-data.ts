@@ -4,7 +4,7 @@ import { changePreferences } from '@/services/settings/settings.service';
 import { carryOverTasks } from '@/services/tasks/carry-over.service';
 import { createSubtask, setSubtaskDone } from '@/services/tasks/subtask.service';
 import { setTaskStatus } from '@/services/tasks/task-status.service';
-import { archiveWorkspace, switchWorkspace } from '@/services/workspaces/workspace.service';
+import { markWorkspaceArchived, switchWorkspace } from '@/services/workspaces/workspace.service';
 
 import { buildDependencies } from './dependencies';
 import { buildHabitEntries, buildStoredHabit, MON_WED_FRI } from './habits';
@@ -39,7 +39,7 @@ export async function buildCompleteData() {
   buildFocusSession(dependencies, { taskId: task.id });
   setTaskStatus(dependencies, task.id, 'done');
   buildStoredTask(dependencies, { title: 'Renew domain', dueDate: '2027-01-06' });
-  archiveWorkspace(
+  markWorkspaceArchived(
     dependencies,
     buildWorkspace(dependencies, { name: 'Contoso', prefix: 'CON' }).id,
   );

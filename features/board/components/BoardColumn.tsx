@@ -55,7 +55,12 @@ export function BoardColumn({
   onAddTask,
   onMoveTask,
 }: BoardColumnProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
+  // Cards must be lighter than their column in both schemes.
+  const surfaceStyle =
+    scheme === 'dark'
+      ? { borderColor: colors.border }
+      : { borderColor: colors.raised, backgroundColor: colors.raised };
   const listRef = useRef<FlashListRef<ColumnItem>>(null);
   const { limit, loadNextPage } = usePageLimit(JSON.stringify(filter));
   const tasks = useServiceQuery('columnTasks', listColumnTasks, filter, status, limit);
@@ -87,10 +92,7 @@ export function BoardColumn({
   }));
 
   return (
-    <View
-      testID={`column-${status}`}
-      style={[styles.column, { width, backgroundColor: colors.raised }]}
-    >
+    <View testID={`column-${status}`} style={[styles.column, surfaceStyle, { width }]}>
       <View style={[layout.row, styles.header]}>
         <ColorDot color={statusColors[status]} />
         <Text role="heading" variant="subheading" isFixedSize style={layout.fill}>
@@ -178,7 +180,7 @@ function measureCards(list: FlashListRef<ColumnItem> | null, items: ColumnItem[]
 }
 
 const styles = StyleSheet.create({
-  column: { borderRadius: radii.largeCard, overflow: 'hidden' },
+  column: { borderRadius: radii.largeCard, borderWidth: 1, overflow: 'hidden' },
   header: { height: COLUMN_HEADER_HEIGHT, paddingLeft: spacing.lg, paddingRight: spacing.xs },
   cell: { paddingHorizontal: CARD_GAP, paddingBottom: CARD_GAP },
   gap: { flex: 1, borderRadius: radii.control, borderWidth: 1, borderStyle: 'dashed' },

@@ -11,6 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { isSamePosition, type CardDrag, type ColumnHandle } from '@/features/board/board-drag';
 import {
+  CARD_GAP,
   getCardLeft,
   getColumnAt,
   getColumnStride,
@@ -18,6 +19,7 @@ import {
   getTileAt,
   isAboveBoard,
   LIST_TOP,
+  TILE_HEIGHT,
   type Point,
 } from '@/features/board/board-geometry';
 import type { BoardPosition } from '@/services/board/board.service';
@@ -176,7 +178,8 @@ export function useCardDrag({
   const draggedCardStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: fingerPoint.get().x - grabOffset.get().x },
-      { translateY: fingerPoint.get().y - grabOffset.get().y },
+      // The card stops below the tiles, so that the tile under the finger stays visible.
+      { translateY: Math.max(fingerPoint.get().y - grabOffset.get().y, TILE_HEIGHT - CARD_GAP) },
       { rotate: `${liftProgress.get() * 2}deg` },
     ],
   }));

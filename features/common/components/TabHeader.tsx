@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/shared/components/Text';
+import { useIsNarrowWindow } from '@/shared/hooks/useIsNarrowWindow';
 import { useTheme } from '@/shared/hooks/useTheme';
 import { layout } from '@/shared/theme/layout';
 import { spacing } from '@/shared/theme/tokens';
@@ -18,6 +19,7 @@ interface TabHeaderProps {
 
 export function TabHeader({ overline, title, children }: TabHeaderProps): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowWindow();
   const insets = useSafeAreaInsets();
 
   return (
@@ -30,7 +32,7 @@ export function TabHeader({ overline, title, children }: TabHeaderProps): ReactE
         ) : (
           overline
         )}
-        <Text role="heading" variant="screenTitle" isFixedSize>
+        <Text role="heading" variant={isNarrow ? 'title' : 'screenTitle'} isFixedSize>
           {title}
         </Text>
       </View>

@@ -4,7 +4,7 @@ import type { ExportFile } from '@/shared/types/files';
 import { useLongOperation } from './useLongOperation';
 import type { MutationOptions, Write } from './useRunMutation';
 
-export type ExportDestination = 'share' | 'device';
+type ExportDestination = 'share' | 'device';
 
 interface FileExport {
   activeDestination: ExportDestination | null;

@@ -47,9 +47,7 @@ export function TimerTaskSheet(): ReactElement {
       title="Focus on"
       headerAction={
         timer.taskId !== null &&
-        timer.mode === 'countdown' && (
-          <TextButton label="No task" onPress={() => selectTask(null)} />
-        )
+        timer.status === 'idle' && <TextButton label="No task" onPress={() => selectTask(null)} />
       }
     >
       <TextField

@@ -31,7 +31,7 @@ export function DayRing({ day, label, color }: DayRingProps): ReactElement {
   const { colors } = useTheme();
   const today = useToday();
   const isDone = isGoalMet(day);
-  const hasRing = day.count > 0 || (day.isScheduled && day.date <= today);
+  const hasRing = day.count > 0 || (day.isScheduled && !day.isBeforeStart && day.date <= today);
 
   return (
     <View style={[layout.center, styles.container]}>

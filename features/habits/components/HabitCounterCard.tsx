@@ -76,7 +76,7 @@ export const HabitCounterCard = memo(function HabitCounterCard({
           <Text variant="rowTitle" numberOfLines={2}>
             {name}
           </Text>
-          <View style={layout.row}>
+          <View style={styles.details}>
             <StreakCount streak={currentStreak} />
             <Text variant="metadata" isMuted numberOfLines={1} style={layout.shrink}>
               {scheduleText}
@@ -145,6 +145,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingRight: spacing.xs,
   },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   count: { minWidth: 62, height: sizes.touchTarget, paddingHorizontal: spacing.xs },
   strip: {
     flexDirection: 'row',

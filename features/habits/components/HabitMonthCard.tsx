@@ -64,5 +64,6 @@ export function HabitMonthCard({ habit, month, onMonthChange }: HabitMonthCardPr
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, padding: spacing.md, borderRadius: radii.largeCard },
-  day: { height: sizes.touchTarget },
+  // Future days are disabled, but their numbers must stay readable.
+  day: { height: sizes.touchTarget, opacity: 1 },
 });

@@ -48,7 +48,7 @@ export function HabitSheet({ habit }: HabitSheetProps): ReactElement {
     <Sheet title={habit ? 'Edit habit' : 'New habit'} hasUnsavedChanges={isDirty}>
       <TextField
         label="Name"
-        placeholder="Drink water"
+        placeholder="e.g. Drink water"
         autoFocus={!habit}
         returnKeyType="done"
         value={values.name}
@@ -69,7 +69,7 @@ export function HabitSheet({ habit }: HabitSheetProps): ReactElement {
         <View style={layout.fill}>
           <TextField
             label="Unit (optional)"
-            placeholder="glasses"
+            placeholder="e.g. glasses"
             autoCapitalize="none"
             returnKeyType="done"
             value={values.unit}

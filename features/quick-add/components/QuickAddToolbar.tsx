@@ -8,6 +8,7 @@ import { WorkspaceDropdown } from '@/features/workspaces/components/WorkspaceDro
 import { removeTokens, splitWords, type Token } from '@/services/quick-add/tokenizer';
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
+import { useIsNarrowWindow } from '@/shared/hooks/useIsNarrowWindow';
 import { useOverlays } from '@/shared/hooks/useOverlays';
 import { layout } from '@/shared/theme/layout';
 import { spacing } from '@/shared/theme/tokens';
@@ -23,6 +24,7 @@ interface QuickAddToolbarProps {
 /** Each picker writes its choice into the text as a token, so the text stays the only input. */
 export function QuickAddToolbar({ draft, onEdited, onSave }: QuickAddToolbarProps): ReactElement {
   const { openSheet } = useOverlays();
+  const isNarrow = useIsNarrowWindow();
 
   const replaceTokens = (kinds: Token['kind'][], phrases: (string | null)[]): void => {
     const remainingText = removeTokens(
@@ -75,7 +77,7 @@ export function QuickAddToolbar({ draft, onEdited, onSave }: QuickAddToolbarProp
         }
       />
       <IconButton icon="hash" label="Choose project" variant="plain" onPress={startProjectToken} />
-      <Button label="Add" isCompact style={styles.addButton} onPress={onSave} />
+      <Button label="Add" isCompact style={!isNarrow && styles.addButton} onPress={onSave} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { useCurrentTime } from '@/shared/hooks/useClock';
+import { useIsNarrowWindow } from '@/shared/hooks/useIsNarrowWindow';
 import { useTheme } from '@/shared/hooks/useTheme';
 import { blendColors } from '@/shared/theme/color';
 import type { LocalTime } from '@/shared/types/time';
@@ -25,6 +26,7 @@ const HILLS = [
 /** The header's sky and hills, with the sun or the moon on an arc that follows the time of day. */
 export function HeaderLandscape(): ReactElement {
   const { colors, hasSky } = useTheme();
+  const scale = useIsNarrowWindow() ? 0.75 : 1;
   const { isDay, x, y } = getSkyPosition(useCurrentTime());
 
   return (
@@ -40,7 +42,12 @@ export function HeaderLandscape(): ReactElement {
           <Rect width="100%" height="100%" fill="url(#headerSky)" />
         </Svg>
       )}
-      <Svg width={WIDTH} height={HEIGHT} style={styles.hills}>
+      <Svg
+        width={WIDTH * scale}
+        height={HEIGHT * scale}
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        style={styles.hills}
+      >
         <Defs>
           <LinearGradient id="headerFade" x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0.72" stopColor={colors.background} stopOpacity={0} />

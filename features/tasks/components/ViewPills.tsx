@@ -41,8 +41,8 @@ export function ViewPills({
     transform: [{ translateY: -Math.min(scrollOffset.get(), headerHeight) }],
   }));
 
-  const selectView = (view: SmartView, viewIndex: number): void => {
-    if (viewIndex > SMART_VIEWS.length / 2) scrollViewRef.current?.scrollToEnd();
+  const selectView = (view: SmartView, pillIndex: number): void => {
+    if (pillIndex > SMART_VIEWS.length / 2) scrollViewRef.current?.scrollToEnd();
     else scrollViewRef.current?.scrollTo({ x: 0 });
     onSelect(view);
   };
@@ -62,14 +62,14 @@ export function ViewPills({
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={[layout.row, styles.pills]}
         >
-          {SMART_VIEWS.map((view, viewIndex) => (
+          {SMART_VIEWS.map((view, pillIndex) => (
             <Pill
               key={view}
               role="tab"
               label={VIEW_NAMES[view]}
               count={view === 'today' ? todayCount : 0}
               isSelected={view === selectedView}
-              onPress={() => selectView(view, viewIndex)}
+              onPress={() => selectView(view, pillIndex)}
             />
           ))}
         </ScrollView>

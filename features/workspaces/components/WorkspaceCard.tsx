@@ -5,6 +5,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
+import { useIsNarrowWindow } from '@/shared/hooks/useIsNarrowWindow';
 import { useTheme } from '@/shared/hooks/useTheme';
 import { blendColors } from '@/shared/theme/color';
 import { layout } from '@/shared/theme/layout';
@@ -22,6 +23,7 @@ interface WorkspaceCardProps {
 
 export function WorkspaceCard({ workspace, onPress }: WorkspaceCardProps): ReactElement {
   const { colors, scheme } = useTheme();
+  const isNarrow = useIsNarrowWindow();
   // The light scheme's swatches are dark enough for white text in both schemes.
   const coverColor = getSwatchColor(workspace.color, 'light');
   const backStyle = { backgroundColor: blendColors(coverColor, BLACK, 0.2) };
@@ -73,7 +75,13 @@ export function WorkspaceCard({ workspace, onPress }: WorkspaceCardProps): React
         </Svg>
         <View style={styles.coverContent}>
           <View style={layout.row}>
-            <Text variant="heading" color={WHITE} isFixedSize numberOfLines={1} style={layout.fill}>
+            <Text
+              variant={isNarrow ? 'subheading' : 'heading'}
+              color={WHITE}
+              isFixedSize
+              numberOfLines={1}
+              style={layout.fill}
+            >
               {workspace.name}
             </Text>
             <Icon name="more-horizontal" color={WHITE} />

@@ -6,9 +6,9 @@ import { useUndoToast } from '@/features/common/hooks/useUndoToast';
 import { WorkspaceSheet } from '@/features/workspaces/components/WorkspaceSheet';
 import { deleteWorkspaceWithBackup } from '@/services/backup/data-management.service';
 import {
-  archiveWorkspace,
+  markWorkspaceArchived,
   getWorkspaceTotals,
-  unarchiveWorkspace,
+  markWorkspaceActive,
 } from '@/services/workspaces/workspace.service';
 import { MenuSheet, type MenuAction } from '@/shared/components/overlays/MenuSheet';
 import { showToastMessage } from '@/shared/components/overlays/toast';
@@ -36,9 +36,9 @@ export function useWorkspaceMenu(): WorkspaceMenu {
   const workspaces = useWorkspaces();
 
   const archiveWithUndo = ({ id, name }: Workspace): void =>
-    runMutation(() => archiveWorkspace(dependencies, id), {
+    runMutation(() => markWorkspaceArchived(dependencies, id), {
       onSuccess: () =>
-        showUndoToast('archive', `${name} archived`, () => unarchiveWorkspace(dependencies, id)),
+        showUndoToast('archive', `${name} archived`, () => markWorkspaceActive(dependencies, id)),
     });
 
   const deleteWithToast = ({ id, name }: Workspace): void =>
@@ -84,7 +84,7 @@ export function useWorkspaceMenu(): WorkspaceMenu {
         ? {
             icon: 'rotate-ccw',
             label: 'Restore',
-            onPress: () => runMutation(() => unarchiveWorkspace(dependencies, workspace.id)),
+            onPress: () => runMutation(() => markWorkspaceActive(dependencies, workspace.id)),
           }
         : {
             icon: 'archive',

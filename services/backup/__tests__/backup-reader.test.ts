@@ -44,7 +44,7 @@ test.each([
     editBackup(({ subtasks }) => (subtasks[0].taskId = 'missing')),
   ],
   [
-    'The due date of task 1 can’t be "2027-02-31".',
+    'The due date of task 1, “2027-02-31”, isn’t a real date written as year-month-day.',
     editBackup(({ tasks }) => (tasks[0].dueDate = '2027-02-31')),
   ],
   [

@@ -18,7 +18,7 @@ const ROW = {
 };
 const WEEK = { startDate: '2027-01-04', endDate: '2027-01-10' };
 
-const parseRecords = (rows) =>
+const parseCsvRows = (rows) =>
   parse(formatTimesheetCsv(rows), { header: true, skipEmptyLines: true, newline: '\r\n' }).data;
 
 describe('formatTimesheetCsv', () => {
@@ -29,7 +29,7 @@ describe('formatTimesheetCsv', () => {
   });
 
   test('sorts rows oldest first', () => {
-    expect(parseRecords([ROW, { ...ROW, date: '2027-01-05' }]).map(({ date }) => date)).toEqual([
+    expect(parseCsvRows([ROW, { ...ROW, date: '2027-01-05' }]).map(({ date }) => date)).toEqual([
       '2027-01-05',
       '2027-01-08',
     ]);
@@ -38,7 +38,7 @@ describe('formatTimesheetCsv', () => {
   test.each(['Say "hi", twice', 'Two\nlines', 'Café 请求 مرحبا', '<b>bold</b>', 'a=b'])(
     'keeps %j as it is',
     (text) => {
-      expect(parseRecords([{ ...ROW, taskTitle: text, note: text }])).toMatchObject([
+      expect(parseCsvRows([{ ...ROW, taskTitle: text, note: text }])).toMatchObject([
         { task_title: text, note: text },
       ]);
     },
@@ -47,7 +47,7 @@ describe('formatTimesheetCsv', () => {
   test.each(['=SUM(A1)', '+1', '-1', '@cell', '\tcell', '\rcell', '=1+1\nsecond line'])(
     'prefixes %j with an apostrophe',
     (note) => {
-      expect(parseRecords([{ ...ROW, note }])[0].note).toBe(`'${note}`);
+      expect(parseCsvRows([{ ...ROW, note }])[0].note).toBe(`'${note}`);
     },
   );
 });

@@ -3,7 +3,7 @@ import { getStandupText } from '@/services/reports/standup.service';
 import { changePreferences } from '@/services/settings/settings.service';
 import { carryOverTasks } from '@/services/tasks/carry-over.service';
 import { setTaskStatus } from '@/services/tasks/task-status.service';
-import { archiveWorkspace, switchWorkspace } from '@/services/workspaces/workspace.service';
+import { markWorkspaceArchived, switchWorkspace } from '@/services/workspaces/workspace.service';
 import { buildDependencies } from '@/test/builders/dependencies';
 import {
   buildFocusSession,
@@ -103,7 +103,7 @@ describe('an archived workspace', () => {
       buildStoredTask(dependencies, { workspaceId, status: 'in_progress' }),
       { date: '2027-01-08' },
     );
-    archiveWorkspace(dependencies, workspaceId);
+    markWorkspaceArchived(dependencies, workspaceId);
     switchWorkspace(dependencies, null);
   });
 

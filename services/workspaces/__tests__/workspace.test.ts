@@ -12,11 +12,11 @@ import {
 } from '@/services/workspaces/project.service';
 import { suggestPrefix } from '@/services/workspaces/suggestions';
 import {
-  archiveWorkspace,
+  markWorkspaceArchived,
   deleteWorkspace,
   getDefaultWorkspace,
   switchWorkspace,
-  unarchiveWorkspace,
+  markWorkspaceActive,
 } from '@/services/workspaces/workspace.service';
 import { buildDependencies } from '@/test/builders/dependencies';
 import {
@@ -69,10 +69,10 @@ test('getDefaultWorkspace is the last used workspace in All Workspaces', () => {
   expect(getDefaultWorkspace(dependencies).id).toBe(workspace.id);
 });
 
-test.each([archiveWorkspace, deleteWorkspace])(
+test.each([markWorkspaceArchived, deleteWorkspace])(
   '%p rejects the last active workspace',
   (removeWorkspace) => {
-    archiveWorkspace(dependencies, workspace.id);
+    markWorkspaceArchived(dependencies, workspace.id);
 
     expect(() => removeWorkspace(dependencies, getPersonalWorkspace(dependencies).id)).toThrow(
       ValidationError,
@@ -80,7 +80,7 @@ test.each([archiveWorkspace, deleteWorkspace])(
   },
 );
 
-test.each([archiveWorkspace, deleteWorkspace])(
+test.each([markWorkspaceArchived, deleteWorkspace])(
   '%p of the selected workspace selects All Workspaces',
   (removeWorkspace) => {
     switchWorkspace(dependencies, workspace.id);
@@ -101,8 +101,8 @@ test('deleteWorkspace deletes its projects and tasks', () => {
 describe.each([
   [
     'workspace',
-    () => archiveWorkspace(dependencies, workspace.id),
-    () => unarchiveWorkspace(dependencies, workspace.id),
+    () => markWorkspaceArchived(dependencies, workspace.id),
+    () => markWorkspaceActive(dependencies, workspace.id),
   ],
   [
     'project',

@@ -46,9 +46,10 @@ export function showErrorToast(message: string): void {
 }
 
 function ToastCard({ icon, message, action, isError }: ToastOptions): ReactElement {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
+  const backgroundColor = scheme === 'dark' ? colors.raised : colors.card;
   return (
-    <Card style={[styles.card, { boxShadow: `0 8px 20px ${colors.shadow}` }]}>
+    <Card style={[styles.card, { backgroundColor, boxShadow: `0 8px 20px ${colors.shadow}` }]}>
       <Icon name={icon} color={isError ? colors.danger : colors.textMuted} />
       <Text variant="label" style={styles.message}>
         {message}

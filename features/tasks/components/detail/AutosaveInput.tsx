@@ -12,7 +12,7 @@ import type { Dependencies } from '@/shared/types/dependencies';
 
 const SAVE_DELAY_MS = 700;
 
-interface AutosaveInputProps extends Omit<InputProps, 'value' | 'onChangeText'> {
+interface AutosaveInputProps extends Omit<InputProps, 'value' | 'onChangeText' | 'onBlur'> {
   savedText: string;
   schema: ZodType<string>;
   write: (dependencies: Dependencies, text: string) => void;
@@ -26,7 +26,6 @@ export function AutosaveInput({
   savedText,
   schema,
   write,
-  onBlur,
   ...inputProps
 }: AutosaveInputProps): ReactElement {
   const runMutation = useRunMutation();
@@ -52,10 +51,7 @@ export function AutosaveInput({
         scrollEnabled={false}
         value={text}
         onChangeText={setText}
-        onBlur={(event) => {
-          saveText();
-          onBlur?.(event);
-        }}
+        onBlur={saveText}
         {...inputProps}
       />
       <FieldError message={errorMessage} />

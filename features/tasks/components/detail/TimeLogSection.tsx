@@ -5,6 +5,7 @@ import type { TaskDetail } from '@/services/tasks/task-detail.service';
 import { ExpandableRowGroup } from '@/shared/components/ExpandableRowGroup';
 import { ListRow } from '@/shared/components/ListRow';
 import { Section } from '@/shared/components/Section';
+import { Text } from '@/shared/components/Text';
 import { useToday } from '@/shared/hooks/useClock';
 import { useOverlays } from '@/shared/hooks/useOverlays';
 import { formatDay, formatMinutes } from '@/shared/utils/format';
@@ -18,7 +19,12 @@ export function TimeLogSection({ task }: TimeLogSectionProps): ReactElement {
   const today = useToday();
 
   return (
-    <Section title="Time entries">
+    <Section
+      title="Time entries"
+      accessory={
+        <Text variant="metadata" isMuted>{`${formatMinutes(task.loggedMinutes)} in total`}</Text>
+      }
+    >
       <ExpandableRowGroup
         items={task.timeLogs}
         renderRow={(timeLog) => (
