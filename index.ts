@@ -3,6 +3,7 @@ import { openSettings } from 'expo-linking';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createElement } from 'react';
+import { LogBox } from 'react-native';
 
 import { App } from '@/app/App';
 import { backupStore } from '@/platform/backup-store';
@@ -30,6 +31,9 @@ const adapters: Omit<Dependencies, 'database'> = {
   reloadApp: () => reloadAppAsync(),
   setRootViewColor: setBackgroundColorAsync,
 };
+
+// The bottom sheet and the toasts pass dependency arrays to Reanimated hooks, which is harmless.
+LogBox.ignoreLogs(['Dependencies should only be used on the web']);
 
 preventAutoHideAsync().catch((error: unknown) =>
   logger.logError('preventAutoHideAsync failed', error),

@@ -21,6 +21,9 @@ import { ErrorToastHost, ToastHost } from './ToastHost';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// The full-screen Back swipe of iOS 26 would compete with swipes on rows and month grids.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function AppNavigation(): ReactElement {
   const theme = useTheme();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
@@ -36,7 +39,7 @@ export function AppNavigation(): ReactElement {
       onStateChange={readRouteName}
     >
       <OverlayProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen
             name="TaskDetail"

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
@@ -15,7 +16,7 @@ interface ToastHostProps {
   routeName: string | undefined;
 }
 
-/** Shows confirmations above the bottom controls of the current screen, and below sheets. */
+/** Shows confirmations above the keyboard and the screen's bottom controls, and below sheets. */
 export function ToastHost({ routeName = 'Tasks' }: ToastHostProps): ReactElement {
   const insets = useSafeAreaInsets();
   const hasTimerBar = useTimer().timer.status !== 'idle';
@@ -30,8 +31,9 @@ export function ToastHost({ routeName = 'Tasks' }: ToastHostProps): ReactElement
     Reports: barsHeight,
     TaskDetail: FOOTER_HEIGHT,
   };
-  const offset =
-    Math.max(insets.bottom, spacing.sm) + (controlHeights[routeName] ?? 0) + spacing.md;
+  const controlsTop = Math.max(insets.bottom, spacing.sm) + (controlHeights[routeName] ?? 0);
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const offset = Math.max(controlsTop, keyboardHeight) + spacing.md;
 
   return (
     <Toaster
@@ -39,7 +41,7 @@ export function ToastHost({ routeName = 'Tasks' }: ToastHostProps): ReactElement
       offset={offset}
       gap={spacing.sm}
       visibleToasts={2}
-      swipeToDismissDirection="left"
+
       fullWindowOverlay={false}
     />
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { TaskKey } from '@/features/common/components/TaskKey';
 import { Divider } from '@/shared/components/Divider';
@@ -31,6 +32,12 @@ export function QuickAddSheet({ isTaskListed, ...defaults }: QuickAddSheetProps)
   const inputRef = useRef<InputHandle>(null);
   const draft = useQuickAddDraft(defaults);
   const { workspace, title } = draft;
+
+  const showKeyboard = (): void => {
+    // Android Back hides the keyboard but leaves the input focused, and focus() then does nothing.
+    if (inputRef.current?.isFocused()) KeyboardController.setFocusTo('current');
+    else inputRef.current?.focus();
+  };
 
   const saveTask = (): void =>
     draft.saveTask((task) => {
@@ -78,16 +85,12 @@ export function QuickAddSheet({ isTaskListed, ...defaults }: QuickAddSheetProps)
             numberOfLines={2}
             style={layout.fill}
           >
-            {title || 'Try fri 3pm, !high, #project or @label'}
+            {title || 'Try fri 3pm, !high or #project'}
           </Text>
         </View>
         <DraftChips draft={draft} />
         <Divider />
-        <QuickAddToolbar
-          draft={draft}
-          onEdited={() => inputRef.current?.focus()}
-          onSave={saveTask}
-        />
+        <QuickAddToolbar draft={draft} onEdited={showKeyboard} onSave={saveTask} />
       </View>
     </Sheet>
   );

@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.sm,
     minHeight: 172,
+    padding: spacing.sm,
     marginTop: 11,
     borderRadius: radii.largeCard,
     borderWidth: 1,

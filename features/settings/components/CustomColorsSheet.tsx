@@ -62,19 +62,6 @@ export function CustomColorsSheet(): ReactElement {
         selectedValue={role}
         onSelect={selectRole}
       />
-      <ColorPicker
-        key={role}
-        value={pickerColor}
-        boundedThumb
-        thumbSize={28}
-        sliderThickness={28}
-        style={styles.picker}
-        onChangeJS={({ hex }) => selectColor(hex)}
-        onCompleteJS={({ hex }) => selectColor(hex)}
-      >
-        <Panel1 style={styles.panel} />
-        <HueSlider style={styles.slider} />
-      </ColorPicker>
       <TextField
         label="Colour code"
         isLabelHidden
@@ -93,6 +80,19 @@ export function CustomColorsSheet(): ReactElement {
         value={invalidText ?? values[role]}
         onChangeText={typeColor}
       />
+      <ColorPicker
+        key={role}
+        value={pickerColor}
+        boundedThumb
+        thumbSize={28}
+        sliderThickness={28}
+        style={styles.picker}
+        onChangeJS={({ hex }) => selectColor(hex)}
+        onCompleteJS={({ hex }) => selectColor(hex)}
+      >
+        <Panel1 style={styles.panel} />
+        <HueSlider style={styles.slider} />
+      </ColorPicker>
       <View style={layout.row}>
         <Button
           label="Reset"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { Button } from '@/shared/components/Button';
@@ -7,6 +7,8 @@ import { Text } from '@/shared/components/Text';
 import type { DialogOptions } from '@/shared/hooks/useOverlays';
 import { useTheme } from '@/shared/hooks/useTheme';
 import { radii, spacing } from '@/shared/theme/tokens';
+
+const MAX_HEIGHT_FRACTION = 0.8;
 
 interface MessageDialogProps extends DialogOptions {
   onClose: () => void;
@@ -20,9 +22,13 @@ export function MessageDialog({
   onClose,
 }: MessageDialogProps): ReactElement {
   const { colors } = useTheme();
+  const { height: windowHeight } = useWindowDimensions();
   return (
     <Dialog visible style={[styles.dialog, { borderColor: colors.border }]} onDismiss={onClose}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        style={{ maxHeight: windowHeight * MAX_HEIGHT_FRACTION }}
+        contentContainerStyle={styles.content}
+      >
         <Text role="heading" variant="heading">
           {title}
         </Text>
@@ -52,7 +58,7 @@ export function MessageDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', borderRadius: radii.sheet, borderWidth: 1 },
+  dialog: { borderRadius: radii.sheet, borderWidth: 1 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingBottom: spacing.xxl },
   actions: { gap: spacing.sm, marginTop: spacing.md },
 });

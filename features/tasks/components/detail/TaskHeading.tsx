@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { STATUS_NAMES } from '@/features/common/task-labels';
-import { TOGGLE_ANIMATION_MS } from '@/features/tasks/components/list/TaskRow';
 import { useTaskActions } from '@/features/tasks/hooks/useTaskActions';
+import { TOGGLE_ANIMATION_MS } from '@/features/tasks/hooks/useToggleTransition';
 import type { TaskDetail } from '@/services/tasks/task-detail.service';
 import { notesSchema, titleSchema } from '@/services/tasks/task-input';
 import { editTask } from '@/services/tasks/task.service';

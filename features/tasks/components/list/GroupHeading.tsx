@@ -15,10 +15,10 @@ interface GroupHeadingProps {
 export function GroupHeading({ title, count, action }: GroupHeadingProps): ReactElement {
   return (
     <View style={[layout.row, styles.heading]}>
-      <Text role="heading" variant="subheading" isFixedSize numberOfLines={1} style={layout.shrink}>
+      <Text role="heading" variant="subheading" numberOfLines={1} style={layout.shrink}>
         {title}
       </Text>
-      <Text variant="control" weight="regular" isMuted isFixedSize isTabular style={styles.count}>
+      <Text variant="control" weight="regular" isMuted isTabular style={styles.count}>
         {count ? formatInteger(count) : null}
       </Text>
       {action}

@@ -1,20 +1,22 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { LayoutAnimation, StyleSheet } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { QuickActionsSheet } from '@/features/tasks/components/sheets/QuickActionsSheet';
 import { useTaskActions } from '@/features/tasks/hooks/useTaskActions';
+import { useToggleTransition } from '@/features/tasks/hooks/useToggleTransition';
 import type { TaskGroup } from '@/services/tasks/task-groups';
+import { CellAnimationContext, MovableCell } from '@/shared/components/MovableCell';
 import { useIsFirstPaint } from '@/shared/hooks/useIsFirstPaint';
 import { useOverlays } from '@/shared/hooks/useOverlays';
-import { useTimeout } from '@/shared/hooks/useTimeout';
-import { LIST_BOTTOM_PADDING, motion } from '@/shared/theme/tokens';
+import { useStableCallback } from '@/shared/hooks/useStableCallback';
+import { LIST_BOTTOM_PADDING } from '@/shared/theme/tokens';
 import type { TaskSummary } from '@/shared/types/task';
 import { sumBy } from '@/shared/utils/collections';
 
 import { GroupHeading } from './GroupHeading';
-import { TaskRow, TOGGLE_ANIMATION_MS } from './TaskRow';
+import { TaskRow } from './TaskRow';
 
 type TaskListItem =
   | { type: 'heading'; key: string; title: string; group: TaskGroup }
@@ -34,13 +36,6 @@ interface TaskListProps extends Pick<FlashListProps<TaskListItem>, 'onScroll'> {
   onEndReached?: (loadedCount: number) => void;
 }
 
-/** The rows that stay on screen while the tasks in `taskIds` animate out. */
-interface ToggleTransition {
-  listKey: string;
-  groups: TaskGroup[];
-  taskIds: string[];
-}
-
 export function TaskList({
   listKey,
   groups,
@@ -53,7 +48,6 @@ export function TaskList({
 }: TaskListProps): ReactElement {
   const { openTask, toggleTaskDone, requestTaskDeletion } = useTaskActions();
   const isFirstPaint = useIsFirstPaint();
-  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<TaskListItem>>(null);
   const { openSheet } = useOverlays();
   const openQuickActions = (task: TaskSummary): void =>
@@ -63,70 +57,60 @@ export function TaskList({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [listKey]);
 
-  // A toggle is written at once. The previous rows stay until its animation ends, which also
-  // keeps a double tap from reaching the row that moves up.
-  const [lastTransition, setTransition] = useState<ToggleTransition | null>(null);
-  const transition = lastTransition?.listKey === listKey ? lastTransition : null;
-  const visibleGroups = transition?.groups ?? groups;
+  const { visibleGroups, togglingTaskIds, isTransitioning, startTransition } = useToggleTransition(
+    listKey,
+    groups,
+    () => listRef.current?.prepareForLayoutAnimationRender(),
+  );
 
-  const toggleTask = (task: TaskSummary): void => {
-    if (transition?.taskIds.includes(task.id)) return;
-    setTransition({
-      listKey,
-      groups: visibleGroups,
-      taskIds: [...(transition?.taskIds ?? []), task.id],
-    });
+  const toggleTask = useStableCallback((task: TaskSummary) => {
+    if (togglingTaskIds.includes(task.id)) return;
+    startTransition(task.id);
     toggleTaskDone(task);
-  };
-
-  const endTransition = (): void => {
-    if (!isMotionReduced) {
-      listRef.current?.prepareForLayoutAnimationRender();
-      LayoutAnimation.configureNext({ duration: motion.fadeMs, update: { type: 'easeInEaseOut' } });
-    }
-    setTransition(null);
-  };
-  useTimeout(endTransition, lastTransition && TOGGLE_ANIMATION_MS, lastTransition);
+  });
 
   return (
-    <AnimatedList
-      ref={listRef}
-      data={visibleGroups.flatMap(toListItems)}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      renderItem={({ item }) =>
-        item.type === 'heading' ? (
-          <GroupHeading
-            title={item.title}
-            count={item.group.totalCount}
-            action={renderGroupAction?.(item.group)}
-          />
-        ) : (
-          <TaskRow
-            task={item.task}
-            isDateImplied={isDateImplied}
-            isToggling={transition?.taskIds.includes(item.task.id) ?? false}
-            onOpen={openTask}
-            onOpenActions={openQuickActions}
-            onToggle={toggleTask}
-            onDelete={requestTaskDeletion}
-          />
-        )
-      }
-      ListHeaderComponent={header}
+    <CellAnimationContext value={isTransitioning}>
+      <AnimatedList
+        ref={listRef}
+        data={visibleGroups.flatMap(toListItems)}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={({ item }) =>
+          item.type === 'heading' ? (
+            <GroupHeading
+              title={item.title}
+              count={item.group.totalCount}
+              action={renderGroupAction?.(item.group)}
+            />
+          ) : (
+            <TaskRow
+              task={item.task}
+              isDateImplied={isDateImplied}
+              isToggling={togglingTaskIds.includes(item.task.id)}
+              onOpen={openTask}
+              onOpenActions={openQuickActions}
+              onToggle={toggleTask}
+              onDelete={requestTaskDeletion}
+            />
+          )
+        }
+        CellRendererComponent={MovableCell}
+        ListHeaderComponent={header}
 
-      ListEmptyComponent={emptyView}
-      drawDistance={isFirstPaint ? 0 : undefined}
-      contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      showsVerticalScrollIndicator={false}
-      scrollEventThrottle={16}
-      onEndReachedThreshold={1}
-      onEndReached={() => onEndReached?.(sumBy(groups, (group) => group.tasks.length))}
-      onScroll={onScroll}
-    />
+        ListEmptyComponent={emptyView}
+        drawDistance={isFirstPaint ? 0 : undefined}
+        contentContainerStyle={styles.content}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        showsVerticalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onEndReachedThreshold={1}
+        onEndReached={() => onEndReached?.(sumBy(groups, (group) => group.tasks.length))}
+        onScroll={onScroll}
+      />
+    </CellAnimationContext>
   );
 }
 

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, withDelay, withTiming } from 'react-native-
 import { CarryOverBadge } from '@/features/tasks/components/CarryOverBadge';
 import { MetadataLine } from '@/features/tasks/components/MetadataLine';
 import { useTaskDescription } from '@/features/tasks/hooks/useTaskDescription';
+import { CHECKED_DISPLAY_MS } from '@/features/tasks/hooks/useToggleTransition';
 import { Checkbox } from '@/shared/components/Checkbox';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
@@ -16,10 +17,6 @@ import { getScreenReaderActionProps } from '@/shared/utils/accessibility';
 import { arePropsEqualByValue } from '@/shared/utils/memo';
 
 import { SwipeRow } from './SwipeRow';
-
-const TICK_DISPLAY_MS = 220;
-
-export const TOGGLE_ANIMATION_MS = TICK_DISPLAY_MS + motion.fadeMs;
 
 interface TaskRowProps {
   task: TaskSummary;
@@ -46,7 +43,7 @@ export const TaskRow = memo(function TaskRow({
   const isDone = task.status === 'done';
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: isToggling
-      ? withDelay(TICK_DISPLAY_MS, withTiming(0, { duration: motion.fadeMs }))
+      ? withDelay(CHECKED_DISPLAY_MS, withTiming(0, { duration: motion.fadeMs }))
       : 1,
   }));
 
