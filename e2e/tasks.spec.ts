@@ -87,3 +87,38 @@ test('a task survives a reload', async ({ preview, page }) => {
 
   await expect(preview.getControl('Send invoice', 'checkbox')).toBeVisible();
 });
+
+test('the second tap of a double tap on Add does not reach the tab bar', async ({
+  preview,
+  page,
+}) => {
+  await preview.openScenario('empty');
+  await preview.tapControl('Add task');
+  await preview.fillField('New task', 'Send invoice');
+  const { x, y } = await preview.getCenter(preview.getControl('Add'));
+
+  // One script, so that a slow machine cannot stretch the interval between the taps.
+  await page.evaluate(
+    async (point) => {
+      document.elementFromPoint(point.x, point.y).click();
+      await new Promise((resolve) => setTimeout(resolve, 100));
+      document.elementFromPoint(point.x, point.y).click();
+    },
+    { x, y },
+  );
+
+  await expect(preview.getControl('Send invoice', 'checkbox')).toHaveCount(1);
+});
+
+test('the next row takes the position of a completed task', async ({ preview }) => {
+  await preview.openScenario('sample');
+  const expectedCenter = await preview.getCenter(
+    preview.getControl('Weekly status call', 'checkbox'),
+  );
+
+  await preview.tapControl('Weekly status call', 'checkbox');
+
+  await expect
+    .poll(() => preview.getCenter(preview.getControl('Review checkout copy', 'checkbox')))
+    .toEqual(expectedCenter);
+});

@@ -1,8 +1,8 @@
-import { and, between, eq, gte, sql } from 'drizzle-orm';
+import { and, between, eq, gte, max, sql } from 'drizzle-orm';
 
 import type { Database } from '@/shared/types/dependencies';
 import type { DatedCount, DatedGoal, Habit } from '@/shared/types/habit';
-import type { DateRange } from '@/shared/types/time';
+import type { DateRange, LocalDate } from '@/shared/types/time';
 import { requireValue } from '@/shared/utils/assert';
 
 import { aggregateRows } from './json-rows';
@@ -94,6 +94,15 @@ export function selectHabitEntries(
     )
     .get();
   return row?.entries ?? [];
+}
+
+export function findLastEntryDate(database: Database, habitId: string): LocalDate | null {
+  const row = database
+    .select({ date: max(habitEntries.date) })
+    .from(habitEntries)
+    .where(eq(habitEntries.habitId, habitId))
+    .get();
+  return row?.date ?? null;
 }
 
 export function upsertHabitEntry(

@@ -11,6 +11,7 @@ import { sizes, spacing } from '@/shared/theme/tokens';
 import { TAB_BAR_HEIGHT } from './TabBar';
 
 const FOOTER_HEIGHT = 68;
+const TIMER_CONTROLS_HEIGHT = 164;
 
 interface ToastHostProps {
   routeName: string | undefined;
@@ -26,7 +27,7 @@ export function ToastHost({ routeName = 'Tasks' }: ToastHostProps): ReactElement
     Tasks: barsAndButtonHeight,
     Board: barsHeight,
     Calendar: barsHeight,
-    Focus: TAB_BAR_HEIGHT,
+    Focus: TAB_BAR_HEIGHT + TIMER_CONTROLS_HEIGHT,
     Habits: barsAndButtonHeight,
     Reports: barsHeight,
     TaskDetail: FOOTER_HEIGHT,

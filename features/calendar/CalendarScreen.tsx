@@ -101,7 +101,7 @@ export function CalendarScreen(): ReactElement {
             isCompact
             motif="calendar"
             title="Nothing due"
-            message="This day is free."
+            message="Tasks due on this day appear here."
             action={{ label: 'Add task', icon: 'plus', onPress: openQuickAddSheet }}
           />
         }

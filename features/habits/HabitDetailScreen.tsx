@@ -63,7 +63,7 @@ export function HabitDetailScreen({
   const confirmDeletion = (): void =>
     openDialog({
       title: `Delete ${name}?`,
-      message: 'Its history and streaks are deleted too. An archived habit keeps them.',
+      message: 'Its history is deleted too. To keep the history, archive the habit.',
       actions: [
         {
           label: 'Delete habit',

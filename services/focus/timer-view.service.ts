@@ -8,6 +8,7 @@ import type { DateRange } from '@/shared/types/time';
 import { sumBy } from '@/shared/utils/collections';
 
 import { getSessionMinutes } from './session-duration';
+import { getElapsedMinutes } from './timer';
 
 export interface TimerView {
   timer: TimerState;
@@ -20,6 +21,17 @@ export function getTimerView({ database }: Dependencies): TimerView {
     timer,
     task: timer.taskId === null ? null : (findTaskSummary(database, timer.taskId) ?? null),
   };
+}
+
+/** Returns the minutes that the timer has counted on the task and not yet logged. */
+export function getUnloggedMinutes(
+  { database, clock }: Dependencies,
+  taskId: string | null,
+): number {
+  const timer = selectTimer(database);
+  return timer.taskId === taskId && timer.phase === 'focus'
+    ? getElapsedMinutes(timer, clock.getNow())
+    : 0;
 }
 
 export function getLatestSession({ database }: Dependencies): FocusSession | null {

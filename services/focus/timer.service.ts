@@ -6,7 +6,14 @@ import { setTaskStatus } from '@/services/tasks/task-status.service';
 import { logMinutesSchema } from '@/services/tasks/time-log.service';
 import { parseInput, ValidationError } from '@/services/validation';
 import type { Dependencies } from '@/shared/types/dependencies';
-import type { IdleTimer, TimerDurations, TimerMode, TimerState } from '@/shared/types/focus';
+import type {
+  IdleTimer,
+  PausedTimer,
+  TimerDurations,
+  TimerMode,
+  TimerState,
+} from '@/shared/types/focus';
+import { toLocalDate } from '@/shared/utils/dates';
 
 import {
   addSeconds,
@@ -20,6 +27,9 @@ import {
   toSession,
 } from './timer';
 import { changeTimer, type EndedSession } from './timer-transaction';
+
+/** A stopwatch that ran for longer than this may have been left on by mistake. */
+export const MAX_UNCONFIRMED_MINUTES = 4 * 60;
 
 /** The user's decision to end a session early. */
 export interface Interruption {
@@ -42,7 +52,15 @@ export function runTimer(dependencies: Dependencies): EndedSession[] {
   return changeTimer(dependencies, (timer, now, durations) => {
     if (timer.status === 'idle')
       return { timer: startSession(dependencies, timer, now, durations) };
-    return { timer: timer.status === 'paused' ? resumePhase(timer, now) : timer };
+    if (timer.status === 'running') return { timer };
+    if (!hasEarlierDayMinutes(timer, now)) return { timer: resumePhase(timer, now) };
+
+    // Each day's minutes belong on that day's timesheet, so the stopwatch logs them and restarts.
+    return {
+      timer: startSession(dependencies, toIdleTimer(timer), now, durations),
+      session: toSession(timer, now, 'completed'),
+      shouldLogSession: true,
+    };
   });
 }
 
@@ -91,7 +109,7 @@ export function resetPhase(
   });
 }
 
-/** Starts a focus phase on `taskId`, replacing the session in `interruption`. */
+/** Starts a focus phase or the stopwatch on `taskId`, replacing the session in `interruption`. */
 export function startFocusOnTask(
   dependencies: Dependencies,
   taskId: string,
@@ -102,7 +120,7 @@ export function startFocusOnTask(
     ...changeTimer(dependencies, (timer, now, durations) => ({
       timer: startSession(
         dependencies,
-        { ...getFocusPhase(timer, durations), mode: 'countdown', taskId },
+        { ...getFocusPhase(timer, durations), taskId },
         now,
         durations,
       ),
@@ -146,6 +164,14 @@ export function setTimerMode(dependencies: Dependencies, mode: TimerMode): Ended
         ? { ...getFocusPhase(timer, durations), mode }
         : timer,
   }));
+}
+
+function hasEarlierDayMinutes(timer: PausedTimer, now: Date): boolean {
+  const minutes = getElapsedMinutes(timer, now);
+  const isLoggable = timer.taskId !== null && minutes > 0 && minutes <= MAX_UNCONFIRMED_MINUTES;
+  return (
+    timer.mode === 'stopwatch' && isLoggable && toLocalDate(timer.startedAt) < toLocalDate(now)
+  );
 }
 
 function getFocusPhase(timer: TimerState, durations: TimerDurations): IdleTimer {

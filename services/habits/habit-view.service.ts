@@ -1,4 +1,9 @@
-import { findHabit, selectHabitEntries, selectHabits } from '@/repositories/habit.repository';
+import {
+  findHabit,
+  findLastEntryDate,
+  selectHabitEntries,
+  selectHabits,
+} from '@/repositories/habit.repository';
 import type { Database, Dependencies } from '@/shared/types/dependencies';
 import type { Habit, HabitDay } from '@/shared/types/habit';
 import type { DateRange, LocalDate } from '@/shared/types/time';
@@ -71,17 +76,17 @@ export function getHabitDetail(
   };
 }
 
-/** Returns the completion rate of all active habits, or null if no day was scheduled. */
+/** An archived habit counts up to its last entry, so archiving leaves earlier periods unchanged. */
 export function getHabitCompletionRate(
   { database }: Dependencies,
   range: DateRange,
   today: LocalDate,
 ): number | null {
-  const habits = selectHabits(database).filter(({ archived }) => !archived);
-  return calculateCompletionRate(
-    habits.map((habit) => readHistory(database, habit, today, range)),
-    range,
-  );
+  const histories = selectHabits(database).flatMap((habit) => {
+    const lastDate = habit.archived ? findLastEntryDate(database, habit.id) : today;
+    return lastDate === null ? [] : readHistory(database, habit, lastDate, range);
+  });
+  return calculateCompletionRate(histories, range);
 }
 
 function readHistory(

@@ -7,8 +7,8 @@ import { findByName } from '@/shared/utils/text';
 import { findTokens, removeTokens, splitWords, type Token } from './tokenizer';
 
 export interface QuickAddOptions {
-  /** Ids of tokens that the user turned back into title text. */
-  dismissedTokenIds?: string[];
+  /** Phrases that the user turned back into title text. Each entry dismisses one occurrence. */
+  dismissedPhrases?: string[];
   /** A day chosen outside the text. It applies when no date is typed. */
   selectedDate?: LocalDate;
   /** A `#name` for which this returns false stays in the title. By default every name is known. */
@@ -32,10 +32,11 @@ export function parseQuickAdd(
   now: Date,
   options: QuickAddOptions = {},
 ): QuickAddResult {
-  const { dismissedTokenIds = [], selectedDate, isKnownProject = () => true } = options;
+  const { dismissedPhrases = [], selectedDate, isKnownProject = () => true } = options;
   const words = splitWords(text);
-  const candidates = findTokens(words, toLocalDate(now)).filter(
-    ({ id }) => !dismissedTokenIds.includes(id),
+  const candidates = dismissedPhrases.reduce(
+    removeFirstOccurrence,
+    findTokens(words, toLocalDate(now)),
   );
   const tokens = candidates.filter(
     (token) => token.kind === 'label' || token === findLastToken(candidates, token.kind),
@@ -60,6 +61,11 @@ export function parseQuickAdd(
     repeat: repeatToken?.pattern ?? null,
     tokens,
   };
+}
+
+function removeFirstOccurrence(tokens: Token[], phrase: string): Token[] {
+  const firstToken = tokens.find((token) => token.phrase === phrase);
+  return tokens.filter((token) => token !== firstToken);
 }
 
 function findLastToken<Kind extends Token['kind']>(

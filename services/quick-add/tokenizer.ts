@@ -4,8 +4,8 @@ import { parseWeekdayName } from './date-phrases';
 import { parsePhrase, type TokenValue } from './phrases';
 
 export type Token = TokenValue & {
-  /** The lower-case phrase, which identifies the token while the text around it changes. */
-  id: string;
+  /** Lower-case, without a preposition or trailing punctuation. */
+  phrase: string;
   /** The index of the token's first word. */
   startIndex: number;
   /** The index after the token's last word. */
@@ -61,7 +61,7 @@ function matchLongestPhrase(words: string[], startIndex: number, today: LocalDat
     // In "Jan 7 pm" the number belongs to the time.
     const splitsTime = / \d+$/.test(phrase) && MERIDIEM_PATTERN.test(words[endIndex] ?? '');
     const value = splitsTime ? null : parsePhrase(phrase, today);
-    if (value) return { ...value, id: phrase.toLowerCase(), startIndex, endIndex };
+    if (value) return { ...value, phrase: phrase.toLowerCase(), startIndex, endIndex };
   }
   return null;
 }
@@ -70,7 +70,7 @@ function isOrdinaryText(candidate: Token, words: string[], laterTokens: Token[])
   const isOrdinaryWord = (wordIndex: number): boolean =>
     wordIndex < words.length && !isTokenWord(wordIndex, laterTokens);
   const followsArticle = ARTICLE_PATTERN.test(words[candidate.startIndex - 1] ?? '');
-  const lastWord = candidate.id.split(' ').at(-1) ?? '';
+  const lastWord = candidate.phrase.split(' ').at(-1) ?? '';
 
   // "sun cream" and "the SAT".
   if (lastWord.length === 3 && parseWeekdayName(lastWord) !== null) {
@@ -81,7 +81,7 @@ function isOrdinaryText(candidate: Token, words: string[], laterTokens: Token[])
   }
   // "the 9/11 report" and "1/2 kg".
   const isAmbiguous =
-    (isDateOrTime(candidate) && followsArticle) || AMBIGUOUS_DATES.includes(candidate.id);
+    (isDateOrTime(candidate) && followsArticle) || AMBIGUOUS_DATES.includes(candidate.phrase);
   return isAmbiguous && isOrdinaryWord(candidate.endIndex);
 }
 

@@ -1,4 +1,3 @@
-import { selectSettings } from '@/repositories/settings.repository';
 import {
   selectInReviewLines,
   selectPlannedLines,
@@ -10,10 +9,12 @@ import type { Dependencies } from '@/shared/types/dependencies';
 import type { LocalDate } from '@/shared/types/time';
 import { addDays, toLocalDate } from '@/shared/utils/dates';
 
-/** Returns today's standup for the selected workspace. */
-export function getStandupText({ database, clock }: Dependencies): string {
+/** A `workspaceId` of null covers all workspaces. */
+export function getStandupText(
+  { database, clock }: Dependencies,
+  workspaceId: string | null,
+): string {
   const today = toLocalDate(clock.getNow());
-  const workspaceId = selectSettings(database).selectedWorkspaceId;
   const previousDays = { startDate: getPreviousWorkday(today), endDate: addDays(today, -1) };
 
   return [

@@ -54,24 +54,29 @@ export function undoStatusChange(
   { previousTask, changes, occurrence }: StatusChange,
 ): void {
   const { database } = dependencies;
-  if (findTask(database, previousTask.id)?.workspaceId !== previousTask.workspaceId) {
-    throw new ValidationError({ taskId: 'That task has since been moved or deleted.' });
+  const task = findTask(database, previousTask.id);
+  if (!task || !hasSameState(task, { ...previousTask, ...changes })) {
+    throw new ValidationError({
+      taskId: 'That can’t be undone, because the task has changed since.',
+    });
   }
 
   const previousValues = Object.fromEntries(
     Object.entries(previousTask).filter(([field]) => field in changes),
   );
   runTransaction(database, () => {
-    // The rule is restored with the status, because a completed task cannot have one.
-    saveTaskChanges(dependencies, previousTask.id, {
-      ...previousValues,
-      repeat: previousTask.repeat,
-    });
+    saveTaskChanges(dependencies, previousTask.id, previousValues);
     if (occurrence) {
       updateSubtasks(database, occurrence.doneSubtaskIds, { done: true });
       deleteHistoryCopy(dependencies, occurrence.historyCopyId, previousTask.id);
     }
   });
+}
+
+/** Compares the fields that an undo would overwrite or that it depends on. */
+function hasSameState(first: Task, second: Task): boolean {
+  const fields = ['workspaceId', 'status', 'dueDate', 'repeat'] as const;
+  return fields.every((field) => JSON.stringify(first[field]) === JSON.stringify(second[field]));
 }
 
 function getCompletionChanges({ clock }: Dependencies): Partial<Task> {

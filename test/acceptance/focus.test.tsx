@@ -15,6 +15,7 @@ import {
   renderTab,
   restartApp,
   setAppState,
+  swipeTask,
   typeText,
 } from '@/test/support/app';
 
@@ -112,6 +113,18 @@ describe('timer', () => {
 
     expect(readLoggedMinutes()).toBe(10);
     expect(getControl('Task: Other')).toBeOnTheScreen();
+  });
+
+  test('deleting the timer’s task asks first and names the running time', async () => {
+    await startFocusFromToday();
+    await advanceClock(dependencies, 10 * 60);
+    await pressControl('Tasks', 'tab');
+
+    await swipeTask('PER-1', -100);
+
+    expect(
+      screen.getByText('The timer’s 10m will have no task to be logged to.'),
+    ).toBeOnTheScreen();
   });
 
   test('the task picker lists today’s tasks first', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createSubtask } from '@/services/tasks/subtask.service';
 import { getTaskDetail } from '@/services/tasks/task-detail.service';
@@ -6,6 +6,7 @@ import { buildDependencies } from '@/test/builders/dependencies';
 import { buildStoredTask } from '@/test/builders/tasks';
 import {
   advanceTimers,
+  getControl,
   pressControl,
   renderApp,
   runScreenReaderAction,
@@ -59,4 +60,13 @@ test('Undo restores a deleted subtask at its index', async () => {
   await pressControl('Undo');
 
   expect(readSubtaskTitles()).toEqual(['Outline', 'Draft']);
+});
+
+test('the second tap of a double tap does not delete the row that moves up', async () => {
+  await fireEvent.press(getControl('Delete Outline'));
+  await advanceTimers(120);
+
+  await pressControl('Delete Draft');
+
+  expect(readSubtaskTitles()).toEqual(['Draft']);
 });

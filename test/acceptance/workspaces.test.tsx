@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { markWorkspaceArchived } from '@/services/workspaces/workspace.service';
 import { buildDependencies } from '@/test/builders/dependencies';
 import {
   buildLabel,
@@ -8,7 +9,14 @@ import {
   buildTimeLog,
   buildWorkspace,
 } from '@/test/builders/tasks';
-import { getControl, pressControl, queryControl, renderApp, typeText } from '@/test/support/app';
+import {
+  getControl,
+  pressControl,
+  queryControl,
+  renderApp,
+  renderTab,
+  typeText,
+} from '@/test/support/app';
 
 let dependencies;
 
@@ -115,4 +123,20 @@ test('a duplicate label is rejected beside its field', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('You already have a label called “design”.');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('DESIGN');
+});
+
+test('an archived workspace can have its own timesheet', async () => {
+  const workspaceId = buildWorkspace(dependencies).id;
+  buildTimeLog(dependencies, buildStoredTask(dependencies, { workspaceId }));
+  markWorkspaceArchived(dependencies, workspaceId);
+  await renderTab(dependencies, 'Reports');
+  await pressControl('Timesheet');
+
+  await pressControl('Workspace: Personal');
+  await pressControl('Acme', 'radio');
+  await pressControl('Share');
+
+  expect(dependencies.fileTransfer.sharedFiles).toMatchObject([
+    { baseName: 'timesheet-acme-2027-01-04-to-2027-01-10' },
+  ]);
 });

@@ -4,6 +4,7 @@ import { Button } from '@/shared/components/Button';
 import { TimeRow } from '@/shared/components/dates/TimeRow';
 import { Sheet } from '@/shared/components/overlays/Sheet';
 import { RowGroup } from '@/shared/components/RowGroup';
+import { Text } from '@/shared/components/Text';
 import { TextButton } from '@/shared/components/TextButton';
 import { useToday } from '@/shared/hooks/useClock';
 import { useSheet } from '@/shared/hooks/useOverlays';
@@ -15,11 +16,13 @@ import { DatePresets } from './DatePresets';
 
 interface DueSheetProps {
   initialDue: DueDateTime;
+  /** Adds a note that removing the date ends the series. */
+  isRepeating: boolean;
   onChange: (due: DueDateTime) => void;
 }
 
 /** Every tap saves. Choosing a date closes the sheet; choosing a time leaves it open. */
-export function DueSheet({ initialDue, onChange }: DueSheetProps): ReactElement {
+export function DueSheet({ initialDue, isRepeating, onChange }: DueSheetProps): ReactElement {
   const { close } = useSheet();
   const today = useToday();
   const [{ dueDate, dueTime }, setDue] = useState(initialDue);
@@ -53,6 +56,11 @@ export function DueSheet({ initialDue, onChange }: DueSheetProps): ReactElement 
         isCompact
         onPress={() => selectDate(null)}
       />
+      {isRepeating && (
+        <Text variant="metadata" weight="regular" isMuted isCentered>
+          A new date restarts the repeat. No date ends it.
+        </Text>
+      )}
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import type { EndedSession } from '@/services/focus/timer-transaction';
 import { getTimerView } from '@/services/focus/timer-view.service';
 import {
   getSessionId,
+  MAX_UNCONFIRMED_MINUTES,
   runTimer,
   startFocusOnTask,
   stopStopwatch,
@@ -18,9 +19,6 @@ import { useOverlays } from '@/shared/hooks/useOverlays';
 import { formatMinutes } from '@/shared/utils/format';
 
 import { useRunMutation, type Write } from './useRunMutation';
-
-/** A stopwatch that ran for longer than this may have been left on by mistake. */
-const MAX_UNCONFIRMED_MINUTES = 4 * 60;
 
 interface TimerActions {
   /** Runs a timer service and announces the sessions that it ended. */
@@ -54,25 +52,34 @@ export function useTimerActions(): TimerActions {
   };
 
   const confirmInterruption: TimerActions['confirmInterruption'] = (title, onConfirm) => {
-    const sessionId = getSessionId(getTimerView(dependencies).timer);
+    const { timer } = getTimerView(dependencies);
+    const sessionId = getSessionId(timer);
     const loggableTime = findLoggableTime();
-    if (!loggableTime) return onConfirm({ sessionId, shouldLogSession: false });
+    const discardAction = {
+      label: 'Don’t log',
+      isDestructive: true,
+      onPress: () => onConfirm({ sessionId, shouldLogSession: false }),
+    };
 
-    openDialog({
-      title,
-      message: `You have focused on ${loggableTime.taskKey} for ${loggableTime.duration}.`,
-      actions: [
-        {
-          label: `Log ${loggableTime.duration}`,
-          onPress: () => onConfirm({ sessionId, shouldLogSession: true }),
-        },
-        {
-          label: 'Don’t log',
-          isDestructive: true,
-          onPress: () => onConfirm({ sessionId, shouldLogSession: false }),
-        },
-      ],
-    });
+    if (loggableTime) {
+      const logAction = {
+        label: `Log ${loggableTime.duration}`,
+        onPress: () => onConfirm({ sessionId, shouldLogSession: true }),
+      };
+      openDialog({
+        title,
+        message: `You have focused on ${loggableTime.taskKey} for ${loggableTime.duration}.`,
+        actions: [logAction, discardAction],
+      });
+    } else if (timer.mode === 'stopwatch' && readElapsedMinutes() > 0) {
+      openDialog({
+        title,
+        message: `To log its ${formatMinutes(readElapsedMinutes())}, cancel and choose a task.`,
+        actions: [discardAction],
+      });
+    } else {
+      discardAction.onPress();
+    }
   };
 
   const requestStopwatchStop = (): void => {

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useTimer } from '@/features/common/hooks/useTimer';
 import { useTimerActions } from '@/features/common/hooks/useTimerActions';
-import { getElapsedMinutes } from '@/services/focus/timer';
+import { getUnloggedMinutes } from '@/services/focus/timer-view.service';
 import { setTimerTask } from '@/services/focus/timer.service';
 import { searchOpenTasks } from '@/services/search/search.service';
 import { EmptyView } from '@/shared/components/EmptyView';
@@ -23,7 +23,7 @@ const MAX_RESULT_COUNT = 20;
 
 export function TimerTaskSheet(): ReactElement {
   const { colors } = useTheme();
-  const { clock } = useDependencies();
+  const dependencies = useDependencies();
   const { close } = useSheet();
   const today = useToday();
   const { timer } = useTimer();
@@ -35,11 +35,9 @@ export function TimerTaskSheet(): ReactElement {
     close();
     // Minutes already spent on one task must not move to another without the user's consent.
     const hasTimeOnTask =
-      timer.taskId !== null &&
-      timer.phase === 'focus' &&
-      getElapsedMinutes(timer, clock.getNow()) > 0;
+      timer.taskId !== null && getUnloggedMinutes(dependencies, timer.taskId) > 0;
     if (hasTimeOnTask && taskId !== null && taskId !== timer.taskId) requestFocusOnTask(taskId);
-    else runTimerWrite((dependencies) => setTimerTask(dependencies, taskId));
+    else runTimerWrite(() => setTimerTask(dependencies, taskId));
   };
 
   return (

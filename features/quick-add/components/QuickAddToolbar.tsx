@@ -66,7 +66,11 @@ export function QuickAddToolbar({ draft, onEdited, onSave }: QuickAddToolbarProp
         icon="calendar"
         label="Choose date"
         variant="plain"
-        onPress={() => openSheet(<DueSheet initialDue={draft} onChange={setDue} />)}
+        onPress={() =>
+          openSheet(
+            <DueSheet initialDue={draft} isRepeating={draft.repeat !== null} onChange={setDue} />,
+          )
+        }
       />
       <IconButton
         icon="flag"

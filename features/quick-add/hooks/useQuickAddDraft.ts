@@ -58,7 +58,7 @@ export function useQuickAddDraft({
     submit,
   } = useSheetForm({ text: '' });
   const [workspaceId, setWorkspaceId] = useState(selectedProject?.workspaceId);
-  const [dismissedTokenIds, setDismissedTokenIds] = useState<string[]>([]);
+  const [dismissedPhrases, setDismissedPhrases] = useState<string[]>([]);
   const [dismissedDefaults, setDismissedDefaults] = useState({ date: false, project: false });
   const [confirmedProjectName, setConfirmedProjectName] = useState<string | null>(null);
 
@@ -67,7 +67,7 @@ export function useQuickAddDraft({
   const projects = useActiveProjects(workspace.id);
 
   const parsed = parseQuickAdd(text, new Date(toInstant(today, currentTime)), {
-    dismissedTokenIds,
+    dismissedPhrases,
     selectedDate: dismissedDefaults.date ? undefined : selectedDate,
     isKnownProject: (name) =>
       name === confirmedProjectName || findByName(projects, name) !== undefined,
@@ -92,12 +92,17 @@ export function useQuickAddDraft({
       setValues({ text: nextText });
       clearErrors();
       // A phrase that was deleted and is typed again counts as a token again.
-      setDismissedTokenIds((ids) => ids.filter((id) => nextText.toLowerCase().includes(id)));
+      setDismissedPhrases((phrases) =>
+        phrases.filter((phrase) => nextText.toLowerCase().includes(phrase)),
+      );
     },
     setWorkspaceId,
     confirmNewProject: () => setConfirmedProjectName(parsed.projectName),
     dismissTokens: (isMatch) =>
-      setDismissedTokenIds((ids) => [...ids, ...parsed.tokens.filter(isMatch).map(({ id }) => id)]),
+      setDismissedPhrases([
+        ...dismissedPhrases,
+        ...parsed.tokens.filter(isMatch).map(({ phrase }) => phrase),
+      ]),
     dismissDefault: (kind) => setDismissedDefaults((dismissed) => ({ ...dismissed, [kind]: true })),
     saveTask: (onSaved) => {
       const input = {

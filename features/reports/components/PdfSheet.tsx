@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { ExportSheet } from '@/features/common/components/ExportSheet';
 import { useSettings } from '@/features/common/hooks/useSettings';
-import { WorkspaceSwitcher } from '@/features/workspaces/components/WorkspaceSwitcher';
+import { WorkspaceFilter } from '@/features/workspaces/components/WorkspaceFilter';
 import { formatPeriod } from '@/services/reports/periods';
 import { createReportFile } from '@/services/reports/report-export.service';
 import { Text } from '@/shared/components/Text';
@@ -15,7 +15,7 @@ interface PdfSheetProps {
 }
 
 export function PdfSheet({ filter, range }: PdfSheetProps): ReactElement {
-  const { selectedWorkspaceId: workspaceId } = useSettings();
+  const [workspaceId, setWorkspaceId] = useState(useSettings().selectedWorkspaceId);
   const scopeText =
     workspaceId === null
       ? 'It covers every workspace and your habits. To send it to a client, choose their workspace first.'
@@ -24,7 +24,9 @@ export function PdfSheet({ filter, range }: PdfSheetProps): ReactElement {
   return (
     <ExportSheet
       title="PDF report"
-      headerAction={<WorkspaceSwitcher hasManageLink={false} />}
+      headerAction={
+        <WorkspaceFilter workspaceId={workspaceId} includesArchived onSelect={setWorkspaceId} />
+      }
       createFile={(dependencies) => createReportFile(dependencies, { ...filter, workspaceId })}
     >
       <Text

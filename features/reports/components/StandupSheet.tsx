@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useRunMutation } from '@/features/common/hooks/useRunMutation';
-import { WorkspaceSwitcher } from '@/features/workspaces/components/WorkspaceSwitcher';
+import { useSettings } from '@/features/common/hooks/useSettings';
+import { WorkspaceFilter } from '@/features/workspaces/components/WorkspaceFilter';
 import { getStandupText } from '@/services/reports/standup.service';
 import { Button } from '@/shared/components/Button';
 import { Sheet } from '@/shared/components/overlays/Sheet';
@@ -13,7 +14,8 @@ import { useTimeout } from '@/shared/hooks/useTimeout';
 /** Copies the standup when it opens and when the workspace changes. */
 export function StandupSheet(): ReactElement {
   const runMutation = useRunMutation();
-  const generatedText = useServiceQuery('standupText', getStandupText);
+  const [workspaceId, setWorkspaceId] = useState(useSettings().selectedWorkspaceId);
+  const generatedText = useServiceQuery('standupText', getStandupText, workspaceId);
   // Keyed by the generated text, so an edit survives a switch to another workspace and back.
   const [editedTexts, setEditedTexts] = useState<Record<string, string>>({});
   const [copiedText, setCopiedText] = useState<string>();
@@ -30,7 +32,7 @@ export function StandupSheet(): ReactElement {
   return (
     <Sheet
       title="Standup"
-      headerAction={<WorkspaceSwitcher hasManageLink={false} />}
+      headerAction={<WorkspaceFilter workspaceId={workspaceId} onSelect={setWorkspaceId} />}
       hasUnsavedChanges={text !== generatedText && !isCopied}
       hasDraggableContent
     >

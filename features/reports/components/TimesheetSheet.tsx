@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { DateSheet } from '@/features/common/components/DateSheet';
 import { ExportSheet } from '@/features/common/components/ExportSheet';
 import { useSettings } from '@/features/common/hooks/useSettings';
-import { WorkspaceSwitcher } from '@/features/workspaces/components/WorkspaceSwitcher';
+import { WorkspaceFilter } from '@/features/workspaces/components/WorkspaceFilter';
 import {
   createTimesheetFile,
   EMPTY_TIMESHEET_MESSAGE,
@@ -25,14 +25,9 @@ interface TimesheetSheetProps {
 export function TimesheetSheet({ initialRange }: TimesheetSheetProps): ReactElement {
   const { openSheet } = useOverlays();
   const today = useToday();
-  const { selectedWorkspaceId } = useSettings();
+  const [workspaceId, setWorkspaceId] = useState(useSettings().selectedWorkspaceId);
   const [range, setRange] = useState(initialRange);
-  const minutes = useServiceQuery(
-    'timesheetMinutes',
-    getTimesheetMinutes,
-    selectedWorkspaceId,
-    range,
-  );
+  const minutes = useServiceQuery('timesheetMinutes', getTimesheetMinutes, workspaceId, range);
   const { startDate, endDate } = range;
 
   // A date that crosses the other end of the range takes that end with it.
@@ -44,9 +39,11 @@ export function TimesheetSheet({ initialRange }: TimesheetSheetProps): ReactElem
   return (
     <ExportSheet
       title="Timesheet"
-      headerAction={<WorkspaceSwitcher hasManageLink={false} />}
+      headerAction={
+        <WorkspaceFilter workspaceId={workspaceId} includesArchived onSelect={setWorkspaceId} />
+      }
       isDisabled={minutes === 0}
-      createFile={(dependencies) => createTimesheetFile(dependencies, selectedWorkspaceId, range)}
+      createFile={(dependencies) => createTimesheetFile(dependencies, workspaceId, range)}
     >
       <RowGroup>
         <PropertyRow

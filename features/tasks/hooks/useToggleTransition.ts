@@ -7,7 +7,7 @@ import { motion } from '@/shared/theme/tokens';
 /** How long a toggled checkbox shows its new state before its row fades. */
 export const CHECKED_DISPLAY_MS = 220;
 
-export const TOGGLE_ANIMATION_MS = CHECKED_DISPLAY_MS + motion.fadeMs;
+const TOGGLE_ANIMATION_MS = CHECKED_DISPLAY_MS + motion.fadeMs;
 
 interface HeldRows {
   listKey: string;

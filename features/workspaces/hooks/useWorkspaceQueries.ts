@@ -34,13 +34,14 @@ export function useLabels(): Label[] {
   return useServiceQuery('labels', listLabels);
 }
 
-export function useWorkspaceOptions(): SheetOption<string>[] {
+export function useWorkspaceOptions({ includesArchived = false } = {}): SheetOption<string>[] {
   const { colors } = useTheme();
   return useWorkspaces()
-    .filter(({ archived }) => !archived)
-    .map(({ id, name, color }) => ({
+    .filter(({ archived }) => includesArchived || !archived)
+    .map(({ id, name, color, archived }) => ({
       value: id,
       label: name,
+      description: archived ? 'Archived' : undefined,
       icon: 'briefcase',
       color: colors.swatches[color],
     }));

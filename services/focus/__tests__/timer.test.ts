@@ -9,6 +9,7 @@ import {
   setTimerMode,
   setTimerTask,
   skipPhase,
+  startFocusOnTask,
   stopStopwatch,
 } from '@/services/focus/timer.service';
 import { changePreferences } from '@/services/settings/settings.service';
@@ -238,6 +239,28 @@ describe('stopwatch', () => {
 
     expect(() => stopStopwatch(dependencies, { minutes: 1441 })).toThrow(ValidationError);
     expect(readTimer().status).toBe('running');
+  });
+
+  test('starting on another task keeps the stopwatch mode', () => {
+    runForMinutes(40);
+
+    startFocusOnTask(dependencies, buildStoredTask(dependencies).id, createInterruption(true));
+
+    expect(readTimer()).toMatchObject({ mode: 'stopwatch', status: 'running' });
+  });
+
+  test('minutes before and after a pause of several days are logged on their own days', () => {
+    runForMinutes(80);
+    pauseTimer(dependencies);
+    dependencies.clock.setNow('2027-01-11T09:00');
+    runForMinutes(60);
+
+    stopStopwatch(dependencies);
+
+    expect(readTimeLogs()).toMatchObject([
+      { date: '2027-01-11', minutes: 60 },
+      { date: '2027-01-08', minutes: 80 },
+    ]);
   });
 
   test('starting without a task is rejected', () => {

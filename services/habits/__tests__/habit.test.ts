@@ -1,5 +1,10 @@
-import { listHabitSummaries } from '@/services/habits/habit-view.service';
-import { adjustTodayCount, editHabit, setHabitCount } from '@/services/habits/habit.service';
+import { getHabitCompletionRate, listHabitSummaries } from '@/services/habits/habit-view.service';
+import {
+  adjustTodayCount,
+  editHabit,
+  setHabitArchived,
+  setHabitCount,
+} from '@/services/habits/habit.service';
 import { ValidationError } from '@/services/validation';
 import { listDates } from '@/shared/utils/dates';
 import { buildDependencies } from '@/test/builders/dependencies';
@@ -58,4 +63,18 @@ test('setHabitCount rejects a future day', () => {
   expect(() => setHabitCount(dependencies, habit.id, { date: '2027-01-09', count: 1 })).toThrow(
     ValidationError,
   );
+});
+
+test('an archived habit counts in the completion rate up to its last entry', () => {
+  buildHabitEntries(dependencies, habit, ['2027-01-01', '2027-01-04']);
+
+  setHabitArchived(dependencies, habit.id, true);
+
+  expect(
+    getHabitCompletionRate(
+      dependencies,
+      { startDate: '2027-01-01', endDate: '2027-01-31' },
+      '2027-01-08',
+    ),
+  ).toBe(0.5);
 });

@@ -141,7 +141,7 @@ test('parseQuickAdd applies a typed time to selectedDate', () => {
 
 test('parseQuickAdd uses the earlier token when the later one is dismissed', () => {
   expect(
-    parseQuickAdd('Tomorrow plan Black Friday', NOW, { dismissedTokenIds: ['friday'] }),
+    parseQuickAdd('Tomorrow plan Black Friday', NOW, { dismissedPhrases: ['friday'] }),
   ).toMatchObject({ title: 'plan Black Friday', dueDate: '2027-01-14' });
 });
 
@@ -153,3 +153,9 @@ test.each(['Big Site', '2027', 'Acme Inc.', 'R&D'])(
     expect(findByName([{ name }], projectName)).toEqual({ name });
   },
 );
+
+test('parseQuickAdd reads a second occurrence of a dismissed phrase', () => {
+  expect(
+    parseQuickAdd('Plan Black Friday sale friday', NOW, { dismissedPhrases: ['friday'] }),
+  ).toMatchObject({ title: 'Plan Black Friday sale', dueDate: '2027-01-15' });
+});

@@ -3,7 +3,7 @@ import { getStandupText } from '@/services/reports/standup.service';
 import { changePreferences } from '@/services/settings/settings.service';
 import { carryOverTasks } from '@/services/tasks/carry-over.service';
 import { setTaskStatus } from '@/services/tasks/task-status.service';
-import { markWorkspaceArchived, switchWorkspace } from '@/services/workspaces/workspace.service';
+import { markWorkspaceArchived } from '@/services/workspaces/workspace.service';
 import { buildDependencies } from '@/test/builders/dependencies';
 import {
   buildFocusSession,
@@ -104,7 +104,6 @@ describe('an archived workspace', () => {
       { date: '2027-01-08' },
     );
     markWorkspaceArchived(dependencies, workspaceId);
-    switchWorkspace(dependencies, null);
   });
 
   test('keeps its hours in the report', () => {
@@ -116,7 +115,7 @@ describe('an archived workspace', () => {
   });
 
   test('has no open tasks in the standup', () => {
-    expect(getStandupText(dependencies)).toBe(
+    expect(getStandupText(dependencies, null)).toBe(
       'Yesterday:\n- None\n\nToday:\n- None\n\nBlockers:\n- None',
     );
   });
@@ -131,7 +130,9 @@ describe('getStandupText', () => {
     });
     dependencies.clock.setNow('2027-01-11T09:00');
 
-    expect(getStandupText(dependencies)).toMatch(/^Yesterday:\n- PER-2 Friday\n- PER-3 Sunday\n\n/);
+    expect(getStandupText(dependencies, null)).toMatch(
+      /^Yesterday:\n- PER-2 Friday\n- PER-3 Sunday\n\n/,
+    );
   });
 
   test('Today lists completed, started and due tasks, and Blockers lists those in review', () => {
@@ -141,7 +142,7 @@ describe('getStandupText', () => {
     buildStoredTask(dependencies, { title: 'Waiting', status: 'in_review', dueDate: '2027-01-10' });
     buildStoredTask(dependencies, { title: 'Later', dueDate: '2027-01-11' });
 
-    expect(getStandupText(dependencies)).toMatch(
+    expect(getStandupText(dependencies, null)).toMatch(
       /Today:\n- PER-1 Finished\n- PER-2 Started\n- PER-3 Due\n\nBlockers:\n- PER-4 Waiting$/,
     );
   });
@@ -153,6 +154,6 @@ describe('getStandupText', () => {
     );
     dependencies.clock.setNow('2027-01-11T09:00');
 
-    expect(getStandupText(dependencies).match(/PER-1/g)).toHaveLength(1);
+    expect(getStandupText(dependencies, null).match(/PER-1/g)).toHaveLength(1);
   });
 });

@@ -171,6 +171,19 @@ describe('a repeating task with a label, subtasks and logged time', () => {
     expect(readTask(task.id).title).toBe('Renamed');
   });
 
+  test.each([
+    ['completed again', () => setTaskStatus(dependencies, task.id, 'done')],
+    [
+      'given another rule',
+      () => setTaskRepeat(dependencies, task.id, { freq: 'monthly', interval: 1 }),
+    ],
+  ])('undoStatusChange is rejected after the task was %s', (_, changeTask) => {
+    const change = setTaskStatus(dependencies, task.id, 'done');
+    changeTask();
+
+    expect(() => undoStatusChange(dependencies, change)).toThrow(ValidationError);
+  });
+
   test('undoStatusChange keeps time that was logged on the copy', () => {
     const change = setTaskStatus(dependencies, task.id, 'done');
     buildTimeLog(dependencies, { id: change.occurrence.historyCopyId }, { minutes: 15 });

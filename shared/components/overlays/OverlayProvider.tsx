@@ -93,7 +93,8 @@ function SheetLayer({
     <View
       aria-hidden={isCovered}
       collapsable={false}
-      pointerEvents={isClosing ? 'none' : 'auto'}
+      // While closing, the layer absorbs the second tap of a double tap.
+      pointerEvents={isClosing ? 'box-only' : 'auto'}
       style={StyleSheet.absoluteFill}
     >
       <SheetContext value={{ isClosing, close: onClose }}>{element}</SheetContext>

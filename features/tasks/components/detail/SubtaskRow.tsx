@@ -3,13 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import { useRunMutation } from '@/features/common/hooks/useRunMutation';
-import { useUndoToast } from '@/features/common/hooks/useUndoToast';
-import {
-  deleteSubtask,
-  renameSubtask,
-  setSubtaskDone,
-  undoSubtaskDeletion,
-} from '@/services/tasks/subtask.service';
+import { renameSubtask, setSubtaskDone } from '@/services/tasks/subtask.service';
 import { titleSchema } from '@/services/tasks/task-input';
 import { Checkbox, CHECKBOX_INSET } from '@/shared/components/Checkbox';
 import { Icon } from '@/shared/components/Icon';
@@ -25,23 +19,16 @@ import { AutosaveInput } from './AutosaveInput';
 interface SubtaskRowProps {
   subtask: Subtask;
   onMove: (indexOffset: number) => void;
+  onDelete: () => void;
 }
 
 export function SubtaskRow({
   subtask: { id, title, done },
   onMove,
+  onDelete,
 }: SubtaskRowProps): ReactElement {
   const { colors } = useTheme();
   const runMutation = useRunMutation();
-  const showUndoToast = useUndoToast();
-
-  const deleteWithUndo = (): void =>
-    runMutation((dependencies) => deleteSubtask(dependencies, id), {
-      onSuccess: (subtask) =>
-        showUndoToast('trash-2', 'Subtask deleted', (dependencies) =>
-          undoSubtaskDeletion(dependencies, subtask),
-        ),
-    });
 
   return (
     <View style={styles.row}>
@@ -71,7 +58,7 @@ export function SubtaskRow({
         variant="plain"
         color={colors.outline}
         size={36}
-        onPress={deleteWithUndo}
+        onPress={onDelete}
       />
       <Sortable.Handle>
         <View

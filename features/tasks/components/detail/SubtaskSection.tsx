@@ -3,11 +3,17 @@ import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import { useRunMutation } from '@/features/common/hooks/useRunMutation';
-import { reorderSubtasks } from '@/services/tasks/subtask.service';
+import { useUndoToast } from '@/features/common/hooks/useUndoToast';
+import {
+  deleteSubtask,
+  reorderSubtasks,
+  undoSubtaskDeletion,
+} from '@/services/tasks/subtask.service';
 import type { TaskDetail } from '@/services/tasks/task-detail.service';
 import { ProportionBar } from '@/shared/components/ProportionBar';
 import { Section } from '@/shared/components/Section';
 import { Text } from '@/shared/components/Text';
+import { useDoubleTapGuard } from '@/shared/hooks/useDoubleTapGuard';
 import { layout } from '@/shared/theme/layout';
 
 import { NewSubtaskRow } from './NewSubtaskRow';
@@ -19,7 +25,17 @@ interface SubtaskSectionProps {
 
 export function SubtaskSection({ task }: SubtaskSectionProps): ReactElement {
   const runMutation = useRunMutation();
+  const showUndoToast = useUndoToast();
+  const { runGuarded } = useDoubleTapGuard();
   const { subtasks, subtaskCount, doneSubtaskCount } = task;
+
+  const deleteWithUndo = (subtaskId: string): void =>
+    runMutation((dependencies) => deleteSubtask(dependencies, subtaskId), {
+      onSuccess: (subtask) =>
+        showUndoToast('trash-2', 'Subtask deleted', (dependencies) =>
+          undoSubtaskDeletion(dependencies, subtask),
+        ),
+    });
 
   const moveSubtask = (fromIndex: number, toIndex: number): void => {
     const orderedIds = subtasks.map(({ id }) => id);
@@ -55,7 +71,11 @@ export function SubtaskSection({ task }: SubtaskSectionProps): ReactElement {
             itemEntering={null}
             itemExiting={null}
             renderItem={({ item, index }) => (
-              <SubtaskRow subtask={item} onMove={(offset) => moveSubtask(index, index + offset)} />
+              <SubtaskRow
+                subtask={item}
+                onMove={(offset) => moveSubtask(index, index + offset)}
+                onDelete={() => runGuarded(() => deleteWithUndo(item.id))}
+              />
             )}
             onDragEnd={({ fromIndex, toIndex }) => moveSubtask(fromIndex, toIndex)}
           />

@@ -1,16 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { STATUS_NAMES } from '@/features/common/task-labels';
 import { useTaskActions } from '@/features/tasks/hooks/useTaskActions';
-import { TOGGLE_ANIMATION_MS } from '@/features/tasks/hooks/useToggleTransition';
 import type { TaskDetail } from '@/services/tasks/task-detail.service';
 import { notesSchema, titleSchema } from '@/services/tasks/task-input';
 import { editTask } from '@/services/tasks/task.service';
 import { Checkbox, CHECKBOX_INSET } from '@/shared/components/Checkbox';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
+import { useDoubleTapGuard } from '@/shared/hooks/useDoubleTapGuard';
 import { useTheme } from '@/shared/hooks/useTheme';
-import { useTimeout } from '@/shared/hooks/useTimeout';
 import { layout } from '@/shared/theme/layout';
 import { spacing } from '@/shared/theme/tokens';
 import { TASK_STATUSES, type TaskStatus } from '@/shared/types/task';
@@ -27,14 +26,12 @@ export function TaskHeading({ task }: TaskHeadingProps): ReactElement {
   const { changeTaskStatus } = useTaskActions();
 
   // A repeating task reopens at once, so a double tap would complete two occurrences.
-  const [isCompleting, setIsCompleting] = useState(false);
-  useTimeout(() => setIsCompleting(false), isCompleting ? TOGGLE_ANIMATION_MS : null);
+  const { isGuarding: isCompleting, runGuarded } = useDoubleTapGuard();
   const status = isCompleting ? 'done' : task.status;
 
   const selectStatus = (nextStatus: TaskStatus): void => {
-    if (isCompleting) return;
-    setIsCompleting(nextStatus === 'done');
-    changeTaskStatus(task, nextStatus);
+    if (nextStatus === 'done') runGuarded(() => changeTaskStatus(task, 'done'));
+    else if (!isCompleting) changeTaskStatus(task, nextStatus);
   };
 
   return (

@@ -61,7 +61,13 @@ export function TaskProperties({ task }: TaskPropertiesProps): ReactElement {
           value={dueText}
           isUnset={dueDate === null}
           onPress={() =>
-            openSheet(<DueSheet initialDue={{ dueDate, dueTime }} onChange={saveDue} />)
+            openSheet(
+              <DueSheet
+                initialDue={{ dueDate, dueTime }}
+                isRepeating={repeat !== null}
+                onChange={saveDue}
+              />,
+            )
           }
         />
         {task.status !== 'done' && (
