@@ -1,4 +1,4 @@
-import { and, inArray, lte, or, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/shared/types/dependencies';
 import type { DateRange, LocalDate } from '@/shared/types/time';
@@ -39,11 +39,7 @@ export function selectStartedPage(
   limit: number,
 ): TaskPage {
   return selectTaskPage(database, {
-    condition: and(
-      isInWorkspace(workspaceId),
-      inArray(tasks.status, ['in_progress', 'in_review']),
-      IS_ACTIVE,
-    ),
+    condition: and(isInWorkspace(workspaceId), ne(tasks.status, 'todo'), IS_ACTIVE),
     order: BY_SCHEDULE,
     limit,
   });

@@ -24,6 +24,8 @@ import type { OpenTaskStatus, TaskStatus, TaskSummary } from '@/shared/types/tas
 import { BoardCard } from './BoardCard';
 
 const GAP_ITEM = 'gap';
+/** About one card. Four lists with the default distance would mount twice as many cards. */
+const DRAW_DISTANCE = 100;
 const EDGE_HEIGHT = 56;
 const EDGE_SCROLL_STEP = 10;
 
@@ -143,6 +145,7 @@ export function BoardColumn({
             />
           </View>
         }
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
         onEndReachedThreshold={1}

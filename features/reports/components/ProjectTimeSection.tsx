@@ -10,6 +10,7 @@ import { ListRow } from '@/shared/components/ListRow';
 import { ProportionBar } from '@/shared/components/ProportionBar';
 import { Section } from '@/shared/components/Section';
 import { Text } from '@/shared/components/Text';
+import { TextButton } from '@/shared/components/TextButton';
 import { Touchable } from '@/shared/components/Touchable';
 import { useTheme } from '@/shared/hooks/useTheme';
 import { layout } from '@/shared/theme/layout';
@@ -17,6 +18,8 @@ import { sizes, spacing } from '@/shared/theme/tokens';
 import type { ProjectTotal } from '@/shared/types/report';
 import { formatMinutes } from '@/shared/utils/format';
 import { arePropsEqualByValue } from '@/shared/utils/memo';
+
+const INITIAL_PROJECT_COUNT = 6;
 
 interface ProjectTimeSectionProps {
   report: PeriodReport;
@@ -27,10 +30,15 @@ export function ProjectTimeSection({
   report,
   showsWorkspace,
 }: ProjectTimeSectionProps): ReactElement {
+  const [showsAllProjects, setShowsAllProjects] = useState(false);
+  const projects = showsAllProjects
+    ? report.projects
+    : report.projects.slice(0, INITIAL_PROJECT_COUNT);
+
   return (
     <Section title="Time by project">
       <View>
-        {report.projects.map((project) => (
+        {projects.map((project) => (
           <ProjectTimeRow
             key={project.id}
             project={project}
@@ -38,6 +46,12 @@ export function ProjectTimeSection({
             fraction={project.minutes / report.loggedMinutes}
           />
         ))}
+        {projects.length < report.projects.length && (
+          <TextButton
+            label={`Show all ${report.projects.length} projects`}
+            onPress={() => setShowsAllProjects(true)}
+          />
+        )}
       </View>
     </Section>
   );
