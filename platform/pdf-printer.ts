@@ -17,15 +17,17 @@ export async function printToPdf(
       ? { html, margins: { top: margin, right: margin, bottom: margin, left: margin } }
       : { html: `${html}<style>@page { margin: ${margin}pt; }</style>` };
 
-  const timeout = Promise.withResolvers<never>();
-  const timeoutId = setTimeout(
-    () => timeout.reject(new Error(`printing did not finish within ${PRINT_TIMEOUT_MS} ms`)),
-    PRINT_TIMEOUT_MS,
-  );
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise<never>((_, reject) => {
+    timeoutId = setTimeout(
+      () => reject(new Error(`printing did not finish within ${PRINT_TIMEOUT_MS} ms`)),
+      PRINT_TIMEOUT_MS,
+    );
+  });
   try {
     const { uri } = await Promise.race([
       printToFileAsync({ width, height, ...marginOptions }),
-      timeout.promise,
+      timeout,
     ]);
     return await new File(uri).bytes();
   } finally {

@@ -6,6 +6,7 @@ import type { Habit } from '@/shared/types/habit';
 import type { Settings } from '@/shared/types/settings';
 import type { Subtask, Task, TimeLog } from '@/shared/types/task';
 import type { Label, Project, Workspace } from '@/shared/types/workspace';
+import { groupBy } from '@/shared/utils/collections';
 
 import { insertRows } from './bulk-insert';
 import { selectHabits } from './habit.repository';
@@ -47,7 +48,7 @@ const TABLES_CHILDREN_FIRST = [
 ];
 
 export function selectSnapshot(database: Database): DataSnapshot {
-  const labelLinksByTask = Object.groupBy(
+  const labelLinksByTask = groupBy(
     database.select().from(schema.taskLabels).all(),
     (link) => link.taskId,
   );
@@ -61,7 +62,7 @@ export function selectSnapshot(database: Database): DataSnapshot {
       .all()
       .map((task) => ({
         ...task,
-        labelIds: labelLinksByTask[task.id]?.map((link) => link.labelId) ?? [],
+        labelIds: labelLinksByTask.get(task.id)?.map((link) => link.labelId) ?? [],
       })),
     subtasks: database.select(subtaskColumns).from(schema.subtasks).all(),
     timeLogs: database.select().from(schema.timeLogs).all(),

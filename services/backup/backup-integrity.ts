@@ -1,4 +1,5 @@
 // Checks across the records of a backup. Each one yields its problems in the user's words.
+import { groupBy } from '@/shared/utils/collections';
 import { formatDate } from '@/shared/utils/dates';
 import { formatTaskKey } from '@/shared/utils/format';
 import { normalizeName } from '@/shared/utils/text';
@@ -91,12 +92,12 @@ function* checkReferences(backup: Backup): Generator<string> {
 }
 
 function* checkInboxes({ workspaces, projects }: Backup): Generator<string> {
-  const inboxesByWorkspace = Object.groupBy(
+  const inboxesByWorkspace = groupBy(
     projects.filter(({ isInbox }) => isInbox),
     (inbox) => inbox.workspaceId,
   );
   for (const { id, name } of workspaces) {
-    const inboxes = inboxesByWorkspace[id] ?? [];
+    const inboxes = inboxesByWorkspace.get(id) ?? [];
     if (inboxes.length !== 1) yield `${name} has ${inboxes.length} Inboxes and needs exactly one.`;
     if (inboxes[0]?.archived) yield `The Inbox of ${name} is archived.`;
   }
@@ -104,11 +105,11 @@ function* checkInboxes({ workspaces, projects }: Backup): Generator<string> {
 
 function* checkTasks({ workspaces, projects, tasks }: Backup): Generator<string> {
   const workspaceIdByProject = new Map(projects.map(({ id, workspaceId }) => [id, workspaceId]));
-  const tasksByWorkspace = Object.groupBy(tasks, (task) => task.workspaceId);
+  const tasksByWorkspace = groupBy(tasks, (task) => task.workspaceId);
 
   for (const workspace of workspaces) {
     const usedKeyNumbers = new Set<number>();
-    for (const task of tasksByWorkspace[workspace.id] ?? []) {
+    for (const task of tasksByWorkspace.get(workspace.id) ?? []) {
       const key = formatTaskKey(workspace.prefix, task.keyNumber);
       const isDone = task.status === 'done';
 
@@ -132,11 +133,11 @@ function* checkTasks({ workspaces, projects, tasks }: Backup): Generator<string>
 }
 
 function* checkHabitGoals({ habits, habitSchedules }: Backup): Generator<string> {
-  const schedulesByHabit = Object.groupBy(habitSchedules, (schedule) => schedule.habitId);
+  const schedulesByHabit = groupBy(habitSchedules, (schedule) => schedule.habitId);
   for (const { id, name, goalCount, weekdays } of habits) {
-    const newest = schedulesByHabit[id]?.reduce((first, second) =>
-      second.effectiveDate > first.effectiveDate ? second : first,
-    );
+    const newest = schedulesByHabit
+      .get(id)
+      ?.reduce((first, second) => (second.effectiveDate > first.effectiveDate ? second : first));
     if (!newest) yield `The habit “${name}” has no schedule.`;
     else if (newest.goalCount !== goalCount || newest.weekdays.join() !== weekdays.join()) {
       yield `The goal or days of the habit “${name}” differ from its newest schedule.`;

@@ -1,6 +1,6 @@
 import type { DayTotal, ProjectTotal, TimeEntry, TimeTotal } from '@/shared/types/report';
 import type { DateRange } from '@/shared/types/time';
-import { sumBy } from '@/shared/utils/collections';
+import { groupBy, sumBy } from '@/shared/utils/collections';
 import { listDates } from '@/shared/utils/dates';
 
 interface EntryGroup {
@@ -42,9 +42,9 @@ export function getTotalsByWorkspace(entries: TimeEntry[]): TimeTotal[] {
 
 /** Includes the days of `range` that have no entries. */
 export function getDayTotals(entries: TimeEntry[], range: DateRange): DayTotal[] {
-  const entriesByDate = Object.groupBy(entries, (entry) => entry.date);
+  const entriesByDate = groupBy(entries, (entry) => entry.date);
   return listDates(range).map((date) => {
-    const workspaces = getTotalsByWorkspace(entriesByDate[date] ?? []);
+    const workspaces = getTotalsByWorkspace(entriesByDate.get(date) ?? []);
     return { date, minutes: sumMinutes(workspaces), workspaces };
   });
 }
@@ -63,12 +63,7 @@ function groupEntries(
   entries: TimeEntry[],
   field: 'workspaceId' | 'projectId' | 'taskId',
 ): EntryGroup[] {
-  const groups = new Map<string, EntryGroup>();
-  for (const entry of entries) {
-    const group = groups.get(entry[field]) ?? { firstEntry: entry, entries: [], minutes: 0 };
-    group.entries.push(entry);
-    group.minutes += entry.minutes;
-    groups.set(entry[field], group);
-  }
-  return [...groups.values()].sort((first, second) => second.minutes - first.minutes);
+  return [...groupBy(entries, (entry) => entry[field]).values()]
+    .map((group) => ({ firstEntry: group[0], entries: group, minutes: sumMinutes(group) }))
+    .sort((first, second) => second.minutes - first.minutes);
 }

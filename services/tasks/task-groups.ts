@@ -1,4 +1,5 @@
 import type { TaskSummary } from '@/shared/types/task';
+import { groupBy } from '@/shared/utils/collections';
 
 interface GroupHeading {
   /** A group without a title has no heading. */
@@ -13,18 +14,15 @@ export interface TaskGroup extends GroupHeading {
   tasks: TaskSummary[];
 }
 
-/** Splits sorted `tasks` into runs that share a group id. */
+/** Groups `tasks` under headings, in their existing order. */
 export function groupTasks(
   tasks: TaskSummary[],
   getGroupId: (task: TaskSummary) => string,
   getHeading: (groupId: string) => GroupHeading,
 ): TaskGroup[] {
-  const groups: TaskGroup[] = [];
-  for (const task of tasks) {
-    const id = getGroupId(task);
-    const lastGroup = groups.at(-1);
-    if (lastGroup?.id === id) lastGroup.tasks.push(task);
-    else groups.push({ id, ...getHeading(id), tasks: [task] });
-  }
-  return groups;
+  return [...groupBy(tasks, getGroupId)].map(([id, group]) => ({
+    id,
+    ...getHeading(id),
+    tasks: group,
+  }));
 }
