@@ -36,7 +36,6 @@ module.exports = {
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/platform/'],
       moduleNameMapper,
-      transformIgnorePatterns: ['node_modules/(?!fast-check|pure-rand)'],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),
