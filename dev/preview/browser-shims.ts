@@ -1,5 +1,7 @@
 import { TextInput } from 'react-native';
 
+const MAX_CLICK_DISTANCE = 12;
+
 // Phone inputs have no focus ring, and multi-line ones grow with their text.
 const INPUT_CSS = `
   input, textarea { outline: none; }
@@ -28,6 +30,7 @@ export function applyBrowserShims(): void {
     focusElement.call(this, { preventScroll: true });
   };
 
+  suppressClickAfterDrag();
   document.addEventListener('keydown', handleDoneKey, { capture: true });
   // Touch events go to the first element touched, even after a drag removes it from the page.
   document.addEventListener(
@@ -51,4 +54,19 @@ function handleDoneKey(event: KeyboardEvent): void {
   event.preventDefault();
   target.blur();
   document.querySelector<HTMLElement>('[aria-label="Add"]')?.click();
+}
+
+/** A browser ends a mouse drag with a click; on a phone, a swipe cancels the press. */
+function suppressClickAfterDrag(): void {
+  let startX = 0;
+  document.addEventListener('pointerdown', ({ clientX }) => (startX = clientX), { capture: true });
+  document.addEventListener(
+    'click',
+    (event) => {
+      const isPointerClick = event.detail > 0;
+      if (isPointerClick && Math.abs(event.clientX - startX) > MAX_CLICK_DISTANCE)
+        event.stopPropagation();
+    },
+    { capture: true },
+  );
 }
