@@ -27,7 +27,7 @@ export interface Overlays {
 
 export interface SheetState {
   isClosing: boolean;
-  close: () => void;
+  closeSheet: () => void;
 }
 
 export const OverlaysContext = createContext<Overlays | null>(null);

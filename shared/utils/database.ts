@@ -15,11 +15,11 @@ type RunStatement = (source: string, parameters: SqlParameters) => unknown[];
 export function createDatabase(runStatement: RunStatement): Database {
   const client = {
     prepareSync: (source: string) => {
-      const execute = (parameters: SqlParameters): { getAllSync: () => unknown[] } => {
+      const executeStatement = (parameters: SqlParameters): { getAllSync: () => unknown[] } => {
         const rows = runStatement(source, parameters);
         return { getAllSync: () => rows };
       };
-      return { executeSync: execute, executeForRawResultSync: execute };
+      return { executeSync: executeStatement, executeForRawResultSync: executeStatement };
     },
   };
   return drizzle(client as unknown as SQLiteDatabase);

@@ -19,9 +19,9 @@ export function DateSheet({
   selectedDate,
   onSelect,
 }: DateSheetProps): ReactElement {
-  const { close } = useSheet();
+  const { closeSheet } = useSheet();
   const selectDate = (date: LocalDate): void => {
-    close();
+    closeSheet();
     onSelect(date);
   };
 

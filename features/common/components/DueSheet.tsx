@@ -23,12 +23,12 @@ interface DueSheetProps {
 
 /** Every tap saves. Choosing a date closes the sheet; choosing a time leaves it open. */
 export function DueSheet({ initialDue, isRepeating, onChange }: DueSheetProps): ReactElement {
-  const { close } = useSheet();
+  const { closeSheet } = useSheet();
   const today = useToday();
   const [{ dueDate, dueTime }, setDue] = useState(initialDue);
 
   const selectDate = (date: LocalDate | null): void => {
-    close();
+    closeSheet();
     onChange({ dueDate: date, dueTime: date === null ? null : dueTime });
   };
 
@@ -41,7 +41,7 @@ export function DueSheet({ initialDue, isRepeating, onChange }: DueSheetProps): 
   return (
     <Sheet
       title="Due"
-      headerAction={<TextButton label="Done" onPress={close} />}
+      headerAction={<TextButton label="Done" onPress={closeSheet} />}
       hasDraggableContent
     >
       <DatePresets selectedDate={dueDate} onSelect={selectDate} />

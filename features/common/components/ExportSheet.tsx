@@ -28,7 +28,7 @@ export function ExportSheet({
   children,
 }: ExportSheetProps): ReactElement {
   const { fileTransfer } = useDependencies();
-  const { close } = useSheet();
+  const { closeSheet } = useSheet();
   const { activeDestination, exportFile } = useFileExport();
 
   return (
@@ -40,7 +40,7 @@ export function ExportSheet({
           icon="share"
           isDisabled={isDisabled}
           isBusy={activeDestination === 'share'}
-          onPress={() => exportFile('share', createFile, { onSuccess: close })}
+          onPress={() => exportFile('share', createFile, { onSuccess: closeSheet })}
         />
         {fileTransfer.canSaveToDevice && (
           <>
@@ -50,7 +50,7 @@ export function ExportSheet({
               variant="outlined"
               isDisabled={isDisabled}
               isBusy={activeDestination === 'device'}
-              onPress={() => exportFile('device', createFile, { onSuccess: close })}
+              onPress={() => exportFile('device', createFile, { onSuccess: closeSheet })}
             />
             <Text variant="metadata" weight="regular" isMuted isCentered>
               To save it, choose a folder such as Documents.

@@ -18,12 +18,12 @@ interface StopwatchSheetProps {
 
 /** Confirms or corrects the minutes of a stopwatch that ran for an unusually long time. */
 export function StopwatchSheet({ elapsedMinutes, onStopped }: StopwatchSheetProps): ReactElement {
-  const { values, errors, isDirty, setValues, submit } = useSheetForm({
+  const { values, errors, isDirty, setValues, submitForm } = useSheetForm({
     minutes: formatMinutes(elapsedMinutes),
   });
 
   const logTime = (): void =>
-    submit(
+    submitForm(
       (dependencies) => stopStopwatch(dependencies, { minutes: parseMinutes(values.minutes) }),
       (endedSessions) => {
         announceEndedSessions(endedSessions);

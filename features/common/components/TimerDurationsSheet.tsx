@@ -14,7 +14,7 @@ import { parseWholeNumber } from '@/shared/utils/numbers';
 
 export function TimerDurationsSheet(): ReactElement {
   const settings = useSettings();
-  const { values, errors, isDirty, setValues, submit } = useSheetForm({
+  const { values, errors, isDirty, setValues, submitForm } = useSheetForm({
     focusMin: String(settings.focusMin),
     shortBreakMin: String(settings.shortBreakMin),
     longBreakMin: String(settings.longBreakMin),
@@ -25,7 +25,7 @@ export function TimerDurationsSheet(): ReactElement {
     const durations = Object.fromEntries(
       Object.entries(values).map(([field, text]) => [field, parseWholeNumber(text)]),
     );
-    submit((dependencies) => changePreferences(dependencies, durations));
+    submitForm((dependencies) => changePreferences(dependencies, durations));
   };
 
   const renderField = (field: keyof TimerDurations, label: string): ReactElement => (

@@ -13,12 +13,12 @@ export interface SheetForm<Values> {
   setValues: (changes: Partial<Values>) => void;
   clearErrors: () => void;
   /** Closes the sheet if `write` succeeds. Otherwise the values stay and `errors` is set. */
-  submit: <Result>(write: Write<Result>, onSuccess?: (result: Result) => void) => void;
+  submitForm: <Result>(write: Write<Result>, onSuccess?: (result: Result) => void) => void;
 }
 
-/** The state of a form in a sheet. Its rules are those of the service that `submit` calls. */
+/** The state of a form in a sheet. Its rules are those of the service that `submitForm` calls. */
 export function useSheetForm<Values extends object>(defaultValues: Values): SheetForm<Values> {
-  const { isClosing, close } = useSheet();
+  const { isClosing, closeSheet } = useSheet();
   const runMutation = useRunMutation();
   const [initialValues] = useState(defaultValues);
   const [values, setAllValues] = useState(defaultValues);
@@ -36,12 +36,12 @@ export function useSheetForm<Values extends object>(defaultValues: Values): Shee
       );
     },
     clearErrors: () => setErrors({}),
-    submit: (write, onSuccess) => {
+    submitForm: (write, onSuccess) => {
       if (isSubmitting.current || isClosing) return;
       isSubmitting.current = true;
       runMutation(write, {
         onSuccess: (result) => {
-          close();
+          closeSheet();
           onSuccess?.(result);
         },
         onInvalid: setErrors,

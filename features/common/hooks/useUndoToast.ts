@@ -3,14 +3,14 @@ import { showToastMessage } from '@/shared/components/overlays/toast';
 
 import { useRunMutation, type Write } from './useRunMutation';
 
-type ShowUndoToast = (icon: IconName, message: string, undo: Write<unknown>) => void;
+type ShowUndoToast = (icon: IconName, message: string, undoChange: Write<unknown>) => void;
 
 export function useUndoToast(): ShowUndoToast {
   const runMutation = useRunMutation();
-  return (icon, message, undo) =>
+  return (icon, message, undoChange) =>
     showToastMessage({
       icon,
       message,
-      action: { label: 'Undo', onPress: () => runMutation(undo) },
+      action: { label: 'Undo', onPress: () => runMutation(undoChange) },
     });
 }

@@ -24,7 +24,7 @@ const MAX_RESULT_COUNT = 20;
 export function TimerTaskSheet(): ReactElement {
   const { colors } = useTheme();
   const dependencies = useDependencies();
-  const { close } = useSheet();
+  const { closeSheet } = useSheet();
   const today = useToday();
   const { timer } = useTimer();
   const { runTimerWrite, requestFocusOnTask } = useTimerActions();
@@ -32,7 +32,7 @@ export function TimerTaskSheet(): ReactElement {
   const tasks = useServiceQuery('openTaskSearch', searchOpenTasks, text, MAX_RESULT_COUNT);
 
   const selectTask = (taskId: string | null): void => {
-    close();
+    closeSheet();
     // Minutes already spent on one task must not move to another without the user's consent.
     const hasTimeOnTask =
       timer.taskId !== null && getUnloggedMinutes(dependencies, timer.taskId) > 0;

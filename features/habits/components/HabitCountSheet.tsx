@@ -19,9 +19,11 @@ interface HabitCountSheetProps {
 
 export function HabitCountSheet({ habit, day }: HabitCountSheetProps): ReactElement {
   const today = useToday();
-  const { values, errors, isDirty, setValues, submit } = useSheetForm({ count: String(day.count) });
+  const { values, errors, isDirty, setValues, submitForm } = useSheetForm({
+    count: String(day.count),
+  });
   const saveCount = (count: number): void =>
-    submit((dependencies) => setHabitCount(dependencies, habit.id, { date: day.date, count }));
+    submitForm((dependencies) => setHabitCount(dependencies, habit.id, { date: day.date, count }));
   const saveTypedCount = (): void => saveCount(parseWholeNumber(values.count));
 
   return (

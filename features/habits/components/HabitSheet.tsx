@@ -28,7 +28,7 @@ interface HabitSheetProps {
 export function HabitSheet({ habit }: HabitSheetProps): ReactElement {
   const today = useToday();
   const habits = useServiceQuery('habitSummaries', listHabitSummaries, today);
-  const { values, errors, isDirty, setValues, submit } = useSheetForm({
+  const { values, errors, isDirty, setValues, submitForm } = useSheetForm({
     name: habit?.name ?? '',
     goalCount: String(habit?.goalCount ?? 1),
     unit: habit?.unit ?? '',
@@ -39,7 +39,7 @@ export function HabitSheet({ habit }: HabitSheetProps): ReactElement {
 
   const submitHabit = (): void => {
     const input = { ...values, goalCount: parseWholeNumber(values.goalCount) };
-    submit<unknown>((dependencies) =>
+    submitForm<unknown>((dependencies) =>
       habit ? editHabit(dependencies, habit.id, input) : addHabit(dependencies, input),
     );
   };

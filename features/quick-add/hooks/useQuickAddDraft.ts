@@ -55,7 +55,7 @@ export function useQuickAddDraft({
     errors,
     setValues,
     clearErrors,
-    submit,
+    submitForm,
   } = useSheetForm({ text: '' });
   const [workspaceId, setWorkspaceId] = useState(selectedProject?.workspaceId);
   const [dismissedPhrases, setDismissedPhrases] = useState<string[]>([]);
@@ -112,7 +112,7 @@ export function useQuickAddDraft({
         workspaceId: workspace.id,
         projectName: project?.name ?? newProjectName,
       };
-      submit((dependencies) => saveQuickAddTask(dependencies, input), onSaved);
+      submitForm((dependencies) => saveQuickAddTask(dependencies, input), onSaved);
     },
   };
 }

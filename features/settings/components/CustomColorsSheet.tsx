@@ -23,7 +23,7 @@ const ROLE_NAMES = { accent: 'Accent', background: 'Background' };
 export function CustomColorsSheet(): ReactElement {
   const settings = useSettings();
   const { accent, background } = THEME_PALETTES[settings.themeId][useTheme().scheme];
-  const { values, isDirty, setValues, submit } = useSheetForm(
+  const { values, isDirty, setValues, submitForm } = useSheetForm(
     settings.customColors ?? { accent, background },
   );
   const [role, setRole] = useState<keyof CustomColors>('accent');
@@ -50,7 +50,7 @@ export function CustomColorsSheet(): ReactElement {
   };
 
   const saveColors = (customColors: CustomColors | null): void =>
-    submit((dependencies) => changePreferences(dependencies, { customColors }));
+    submitForm((dependencies) => changePreferences(dependencies, { customColors }));
 
   return (
     <Sheet title="Custom colours" hasUnsavedChanges={isDirty} hasDraggableContent>

@@ -11,21 +11,21 @@ export function useStatusChangeToast(): (taskKey: string, change: StatusChange) 
 
   return (taskKey, change) => {
     const { previousTask, changes, occurrence } = change;
-    const undo = (dependencies: Dependencies): void => undoStatusChange(dependencies, change);
+    const undoChange = (dependencies: Dependencies): void => undoStatusChange(dependencies, change);
 
     if (occurrence) {
       showUndoToast(
         'repeat',
         `${taskKey} done. Next: ${formatDay(occurrence.nextDueDate, today)}`,
-        undo,
+        undoChange,
       );
     } else if (changes.status === 'done') {
-      showUndoToast('check-circle', `${taskKey} completed`, undo);
+      showUndoToast('check-circle', `${taskKey} completed`, undoChange);
     } else if (changes.status && previousTask.status === 'done') {
       showUndoToast(
         'rotate-ccw',
         `${taskKey} reopened${previousTask.isHistoryCopy ? ' with a new key' : ''}`,
-        undo,
+        undoChange,
       );
     }
   };

@@ -26,8 +26,8 @@ export function LabelSheet({ label, onCreated }: LabelSheetProps): ReactElement 
   });
 
   const saveLabel = (): void => {
-    if (label) form.submit((dependencies) => editLabel(dependencies, label.id, form.values));
-    else form.submit((dependencies) => createLabel(dependencies, form.values), onCreated);
+    if (label) form.submitForm((dependencies) => editLabel(dependencies, label.id, form.values));
+    else form.submitForm((dependencies) => createLabel(dependencies, form.values), onCreated);
   };
 
   const confirmDeletion = ({ id, name }: Label): void =>
@@ -38,7 +38,7 @@ export function LabelSheet({ label, onCreated }: LabelSheetProps): ReactElement 
         {
           label: 'Delete label',
           isDestructive: true,
-          onPress: () => form.submit((dependencies) => deleteLabel(dependencies, id)),
+          onPress: () => form.submitForm((dependencies) => deleteLabel(dependencies, id)),
         },
       ],
     });

@@ -33,14 +33,14 @@ export function ProjectSheet({ workspaceId, project }: ProjectSheetProps): React
   });
 
   const saveProject = (): void =>
-    form.submit<unknown>((dependencies) =>
+    form.submitForm<unknown>((dependencies) =>
       project
         ? editProject(dependencies, project.id, form.values)
         : createProject(dependencies, workspaceId, form.values),
     );
 
   const toggleArchived = ({ id, name, archived }: Project): void =>
-    form.submit(
+    form.submitForm(
       (dependencies) => setProjectArchived(dependencies, id, !archived),
       () =>
         showUndoToast('archive', `${name} ${archived ? 'restored' : 'archived'}`, (dependencies) =>
@@ -56,7 +56,7 @@ export function ProjectSheet({ workspaceId, project }: ProjectSheetProps): React
         {
           label: 'Delete project',
           isDestructive: true,
-          onPress: () => form.submit((dependencies) => deleteProject(dependencies, id)),
+          onPress: () => form.submitForm((dependencies) => deleteProject(dependencies, id)),
         },
       ],
     });

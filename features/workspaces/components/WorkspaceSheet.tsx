@@ -19,7 +19,7 @@ interface WorkspaceSheetProps {
 export function WorkspaceSheet({ workspace }: WorkspaceSheetProps): ReactElement {
   const workspaces = useWorkspaces();
   const [isPrefixSuggested, setIsPrefixSuggested] = useState(!workspace);
-  const { values, errors, isDirty, setValues, submit } = useSheetForm({
+  const { values, errors, isDirty, setValues, submitForm } = useSheetForm({
     name: workspace?.name ?? '',
     prefix: workspace?.prefix ?? '',
     color: workspace?.color ?? suggestSwatch(workspaces),
@@ -37,7 +37,7 @@ export function WorkspaceSheet({ workspace }: WorkspaceSheetProps): ReactElement
   };
 
   const submitWorkspace = (): void =>
-    submit<unknown>((dependencies) =>
+    submitForm<unknown>((dependencies) =>
       workspace
         ? editWorkspace(dependencies, workspace.id, values)
         : createWorkspace(dependencies, values),

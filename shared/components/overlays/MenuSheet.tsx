@@ -18,7 +18,7 @@ interface MenuSheetProps {
 }
 
 export function MenuSheet({ title, actions, children }: MenuSheetProps): ReactElement {
-  const { close } = useSheet();
+  const { closeSheet } = useSheet();
   return (
     <Sheet title={title}>
       {children}
@@ -29,7 +29,7 @@ export function MenuSheet({ title, actions, children }: MenuSheetProps): ReactEl
             {...content}
             accessory={null}
             onPress={() => {
-              close();
+              closeSheet();
               onPress();
             }}
           />

@@ -27,7 +27,7 @@ export function OptionSheet<Value extends string | number | null>({
   selectedValue,
   onSelect,
 }: OptionSheetProps<Value>): ReactElement {
-  const { close } = useSheet();
+  const { closeSheet } = useSheet();
   return (
     <Sheet title={title} headerAction={headerAction}>
       <RowGroup>
@@ -37,7 +37,7 @@ export function OptionSheet<Value extends string | number | null>({
             {...content}
             isSelected={value === selectedValue}
             onPress={() => {
-              close();
+              closeSheet();
               onSelect(value);
             }}
           />

@@ -97,7 +97,7 @@ function SheetLayer({
       pointerEvents={isClosing ? 'box-only' : 'auto'}
       style={StyleSheet.absoluteFill}
     >
-      <SheetContext value={{ isClosing, close: onClose }}>{element}</SheetContext>
+      <SheetContext value={{ isClosing, closeSheet: onClose }}>{element}</SheetContext>
     </View>
   );
 }

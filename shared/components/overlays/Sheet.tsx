@@ -34,18 +34,18 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const { openDialog } = useOverlays();
-  const { isClosing, close } = useSheet();
+  const { isClosing, closeSheet } = useSheet();
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: clamp(animatedIndex.get() + 1, 0, 1) }));
   const topInset = insets.top + spacing.sm;
 
   const requestClose = (): void => {
-    if (!hasUnsavedChanges) return close();
+    if (!hasUnsavedChanges) return closeSheet();
     openDialog({
       title: 'Discard your changes?',
       message: 'What you entered here hasn’t been saved.',
-      actions: [{ label: 'Discard', isDestructive: true, onPress: close }],
+      actions: [{ label: 'Discard', isDestructive: true, onPress: closeSheet }],
       cancelLabel: 'Keep editing',
     });
   };
@@ -86,7 +86,7 @@ export function Sheet({
           { backgroundColor: colors.card, borderColor: colors.border },
         ]}
         handleIndicatorStyle={[styles.handle, { backgroundColor: colors.outline }]}
-        onClose={close}
+        onClose={closeSheet}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View

@@ -10,12 +10,12 @@ interface SheetLinkProps {
 
 /** A header action that closes its sheet before it calls `onPress`. */
 export function SheetLink({ label, onPress }: SheetLinkProps): ReactElement {
-  const { close } = useSheet();
+  const { closeSheet } = useSheet();
   return (
     <TextButton
       label={label}
       onPress={() => {
-        close();
+        closeSheet();
         onPress();
       }}
     />

@@ -17,13 +17,13 @@ interface CustomRepeatSheetProps {
 }
 
 export function CustomRepeatSheet({ task: { id, repeat } }: CustomRepeatSheetProps): ReactElement {
-  const { values, errors, isDirty, setValues, submit } = useSheetForm({
+  const { values, errors, isDirty, setValues, submitForm } = useSheetForm({
     freq: FREQUENCIES.find((freq) => freq === repeat?.freq) ?? 'weekly',
     interval: String(Math.max(repeat?.interval ?? 0, 2)),
   });
 
   const saveRule = (): void =>
-    submit((dependencies) =>
+    submitForm((dependencies) =>
       setTaskRepeat(dependencies, id, {
         freq: values.freq,
         interval: parseWholeNumber(values.interval),

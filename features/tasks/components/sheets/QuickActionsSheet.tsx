@@ -31,7 +31,7 @@ interface QuickActionsSheetProps {
 
 export function QuickActionsSheet({ task }: QuickActionsSheetProps): ReactElement {
   const { openSheet } = useOverlays();
-  const { close } = useSheet();
+  const { closeSheet } = useSheet();
   const runMutation = useRunMutation();
   const runRescheduling = useReschedule();
   const showUndoToast = useUndoToast();
@@ -42,19 +42,19 @@ export function QuickActionsSheet({ task }: QuickActionsSheetProps): ReactElemen
     runRescheduling((dependencies) => rescheduleTasks(dependencies, [task.id], date));
 
   const selectPreset = (date: LocalDate): void => {
-    close();
+    closeSheet();
     moveToDate(date);
   };
 
   const openDateSheet = (): void => {
-    close();
+    closeSheet();
     openSheet(
       <DateSheet title={`Move ${task.key}`} selectedDate={task.dueDate} onSelect={moveToDate} />,
     );
   };
 
   const selectPriority = (priority: Priority): void => {
-    close();
+    closeSheet();
     runMutation((dependencies) => editTask(dependencies, task.id, { priority }), {
       onSuccess: () =>
         showUndoToast('flag', `${task.key} priority: ${PRIORITY_NAMES[priority]}`, (dependencies) =>

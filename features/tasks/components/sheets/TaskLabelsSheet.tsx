@@ -24,7 +24,7 @@ export function TaskLabelsSheet({ taskId }: TaskLabelsSheetProps): ReactElement 
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { openSheet } = useOverlays();
-  const { close } = useSheet();
+  const { closeSheet } = useSheet();
   const runMutation = useRunMutation();
   const labels = useLabels();
   const attachedIds =
@@ -61,7 +61,7 @@ export function TaskLabelsSheet({ taskId }: TaskLabelsSheetProps): ReactElement 
           onPress={() => openSheet(<LabelSheet onCreated={({ id }) => setAttached(id, true)} />)}
         />
       </RowGroup>
-      <Button label="Done" onPress={close} />
+      <Button label="Done" onPress={closeSheet} />
     </Sheet>
   );
 }

@@ -28,7 +28,7 @@ export function TimeLogSheet({ taskId, timeLog }: TimeLogSheetProps): ReactEleme
   const { colors } = useTheme();
   const { openSheet, openDialog } = useOverlays();
   const today = useToday();
-  const { values, errors, isDirty, setValues, submit } = useSheetForm({
+  const { values, errors, isDirty, setValues, submitForm } = useSheetForm({
     minutes: timeLog ? formatMinutes(timeLog.minutes) : '',
     date: timeLog?.date ?? today,
     note: timeLog?.note ?? '',
@@ -36,8 +36,8 @@ export function TimeLogSheet({ taskId, timeLog }: TimeLogSheetProps): ReactEleme
 
   const saveEntry = (): void => {
     const input = { ...values, minutes: parseMinutes(values.minutes) };
-    if (timeLog) return submit((dependencies) => editTimeLog(dependencies, timeLog.id, input));
-    submit(
+    if (timeLog) return submitForm((dependencies) => editTimeLog(dependencies, timeLog.id, input));
+    submitForm(
       (dependencies) => createTimeLog(dependencies, taskId, input),
       ({ minutes }) =>
         showToastMessage({ icon: 'clock', message: `${formatMinutes(minutes)} logged` }),
@@ -52,7 +52,7 @@ export function TimeLogSheet({ taskId, timeLog }: TimeLogSheetProps): ReactEleme
         {
           label: 'Delete',
           isDestructive: true,
-          onPress: () => submit((dependencies) => deleteTimeLog(dependencies, id)),
+          onPress: () => submitForm((dependencies) => deleteTimeLog(dependencies, id)),
         },
       ],
     });
