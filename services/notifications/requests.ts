@@ -4,11 +4,26 @@ import { startFollowingBreak } from '@/services/focus/timer';
 import type { RunningTimer, TimerDurations, TimerState } from '@/shared/types/focus';
 import type { Habit } from '@/shared/types/habit';
 import type { NotificationRequest } from '@/shared/types/notifications';
-import { addDays, getWeekday, toInstant, toLocalDate, toLocalTime } from '@/shared/utils/dates';
+import type { LocalTime } from '@/shared/types/time';
+import {
+  addDays,
+  getWeekdayOnOrAfter,
+  toInstant,
+  toLocalDate,
+  toLocalTime,
+} from '@/shared/utils/dates';
 import { createNotificationId } from '@/shared/utils/notification-id';
 
 /** The iOS limit. */
 export const MAX_PENDING_REQUESTS = 64;
+
+type ReminderSettings = Pick<Habit, 'id' | 'weekdays' | 'reminderTime' | 'archived'>;
+
+interface WeeklyReminder {
+  id: string;
+  weekday: number;
+  time: LocalTime;
+}
 
 export interface NotificationSources {
   timer: TimerState;
@@ -41,15 +56,22 @@ export function getTimerRequests(
   return phases.map(getPhaseEndRequest);
 }
 
-export function getHabitNotificationIds({
+export function getHabitNotificationIds(habit: ReminderSettings): string[] {
+  return listWeeklyReminders(habit).map(({ id }) => id);
+}
+
+function listWeeklyReminders({
   id,
   weekdays,
   reminderTime,
   archived,
-}: Pick<Habit, 'id' | 'weekdays' | 'reminderTime' | 'archived'>): string[] {
-  return reminderTime === null || archived
-    ? []
-    : weekdays.map((weekday) => createNotificationId('habit', weekday, id));
+}: ReminderSettings): WeeklyReminder[] {
+  if (reminderTime === null || archived) return [];
+  return weekdays.map((weekday) => ({
+    id: createNotificationId('habit', weekday, id),
+    weekday,
+    time: reminderTime,
+  }));
 }
 
 function getPhaseEndRequest({ sessionId, phase, phaseEndsAt }: RunningTimer): NotificationRequest {
@@ -72,26 +94,20 @@ function getTaskRequest({ id, key, title, dueDate, dueTime }: TimedTask): Notifi
 }
 
 function getHabitRequests(habits: Habit[], now: Date): NotificationRequest[] {
+  const today = toLocalDate(now);
+  const tomorrow = addDays(today, 1);
   const currentTime = toLocalTime(now);
-  const requests: NotificationRequest[] = [];
 
-  for (let dayOffset = 0; dayOffset <= 7; dayOffset += 1) {
-    const date = addDays(toLocalDate(now), dayOffset);
-    const weekday = getWeekday(date);
-    for (const { id, name, goalCount, unit, weekdays, reminderTime, archived } of habits) {
-      if (reminderTime === null || archived || !weekdays.includes(weekday)) continue;
-      // Today's weekday occurs at offsets 0 and 7; only the next fire time is used.
-      const unusedOffset = reminderTime > currentTime ? 7 : 0;
-      if (dayOffset === unusedOffset) continue;
-
-      requests.push({
-        id: createNotificationId('habit', weekday, id),
-        fireAt: toInstant(date, reminderTime),
-        title: name,
-        body: unit === null ? 'Time for your habit.' : `Today’s goal is ${goalCount} ${unit}.`,
-        repeatWeekday: weekday,
-      });
-    }
-  }
-  return requests;
+  return habits.flatMap((habit) =>
+    listWeeklyReminders(habit).map(({ id, weekday, time }) => ({
+      id,
+      fireAt: toInstant(getWeekdayOnOrAfter(time > currentTime ? today : tomorrow, weekday), time),
+      title: habit.name,
+      body:
+        habit.unit === null
+          ? 'Time for your habit.'
+          : `Today’s goal is ${habit.goalCount} ${habit.unit}.`,
+      repeatWeekday: weekday,
+    })),
+  );
 }

@@ -141,6 +141,20 @@ describe('habits', () => {
     expect(getFireTimes(await syncRequests())).toEqual(['20:00', '20:00', '20:00']);
   });
 
+  test.each([
+    ['10:01', '2027-01-08'],
+    ['10:00', '2027-01-15'],
+  ])(
+    'on Friday at 10:00, a Friday reminder at %s next fires on %s',
+    async (reminderTime, expectedDate) => {
+      editHabit(dependencies, habit.id, { ...habit, weekdays: [5], reminderTime });
+
+      expect((await syncRequests()).map(({ fireAt }) => toLocalDate(fireAt))).toEqual([
+        expectedDate,
+      ]);
+    },
+  );
+
   test('a reminder that has fired is not scheduled again', async () => {
     const schedule = jest.spyOn(notifier, 'schedule');
     dependencies.clock.setNow('2027-01-11T09:01');
