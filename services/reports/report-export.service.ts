@@ -1,5 +1,4 @@
 import { NO_LIMIT } from '@/repositories/task-summary.repository';
-import { sumLoggedMinutes } from '@/repositories/time-log.repository';
 import { selectTimeEntries } from '@/repositories/timesheet.repository';
 import { selectWorkspace } from '@/repositories/workspace.repository';
 import { ValidationError } from '@/services/validation';
@@ -20,15 +19,6 @@ const LETTER_REGION_CODES = ['US', 'CA'];
 
 export const EMPTY_TIMESHEET_MESSAGE =
   'No time is logged on these days, so there is nothing to export.';
-
-/** Without `range`, sums all logged time. */
-export function getTimesheetMinutes(
-  { database }: Dependencies,
-  workspaceId: string | null,
-  range?: DateRange,
-): number {
-  return sumLoggedMinutes(database, workspaceId, range);
-}
 
 export function createTimesheetFile(
   { database }: Dependencies,

@@ -1,9 +1,15 @@
 import { z } from 'zod';
 
-import { deleteTimeLogRow, insertTimeLog, updateTimeLog } from '@/repositories/time-log.repository';
+import {
+  deleteTimeLogRow,
+  insertTimeLog,
+  sumLoggedMinutes,
+  updateTimeLog,
+} from '@/repositories/time-log.repository';
 import { createTextSchema, localDateSchema, parseInput } from '@/services/validation';
 import type { Dependencies } from '@/shared/types/dependencies';
 import { MAX_LOG_MINUTES, MAX_LOG_NOTE_LENGTH, type TimeLog } from '@/shared/types/task';
+import type { DateRange } from '@/shared/types/time';
 
 const RANGE_MESSAGE = 'Enter a time between 1 minute and 24 hours.';
 
@@ -53,4 +59,13 @@ export function editTimeLog(
 
 export function deleteTimeLog({ database }: Dependencies, timeLogId: string): void {
   deleteTimeLogRow(database, timeLogId);
+}
+
+/** Without `range`, sums all logged time. */
+export function getLoggedMinutes(
+  { database }: Dependencies,
+  workspaceId: string | null,
+  range?: DateRange,
+): number {
+  return sumLoggedMinutes(database, workspaceId, range);
 }

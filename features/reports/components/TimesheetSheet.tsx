@@ -7,8 +7,8 @@ import { WorkspaceFilter } from '@/features/workspaces/components/WorkspaceFilte
 import {
   createTimesheetFile,
   EMPTY_TIMESHEET_MESSAGE,
-  getTimesheetMinutes,
 } from '@/services/reports/report-export.service';
+import { getLoggedMinutes } from '@/services/tasks/time-log.service';
 import { PropertyRow } from '@/shared/components/PropertyRow';
 import { RowGroup } from '@/shared/components/RowGroup';
 import { Text } from '@/shared/components/Text';
@@ -27,7 +27,7 @@ export function TimesheetSheet({ initialRange }: TimesheetSheetProps): ReactElem
   const today = useToday();
   const [workspaceId, setWorkspaceId] = useState(useSettings().selectedWorkspaceId);
   const [range, setRange] = useState(initialRange);
-  const minutes = useServiceQuery('timesheetMinutes', getTimesheetMinutes, workspaceId, range);
+  const minutes = useServiceQuery('loggedMinutes', getLoggedMinutes, workspaceId, range);
   const { startDate, endDate } = range;
 
   // A date that crosses the other end of the range takes that end with it.

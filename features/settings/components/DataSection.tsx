@@ -7,7 +7,7 @@ import { useLongOperation } from '@/features/common/hooks/useLongOperation';
 import { useDataReplacement } from '@/features/settings/hooks/useDataReplacement';
 import { createBackupFile } from '@/services/backup/backup-writer';
 import { deleteAllData, pickBackup } from '@/services/backup/data-management.service';
-import { getTimesheetMinutes } from '@/services/reports/report-export.service';
+import { getLoggedMinutes } from '@/services/tasks/time-log.service';
 import { ListRow } from '@/shared/components/ListRow';
 import { ProgressDialog } from '@/shared/components/overlays/ProgressDialog';
 import { RowGroup } from '@/shared/components/RowGroup';
@@ -49,7 +49,7 @@ export function DataSection(): ReactElement {
   const confirmDeletion = (): void =>
     openDialog({
       title: 'Delete all data?',
-      message: `This deletes every workspace, task and habit, ${formatMinutes(getTimesheetMinutes(dependencies, null))} of logged time and the automatic backups. Only a file that you exported can bring them back.`,
+      message: `This deletes every workspace, task and habit, ${formatMinutes(getLoggedMinutes(dependencies, null))} of logged time and the automatic backups. Only a file that you exported can bring them back.`,
       actions: [
         { label: 'Delete everything', isDestructive: true, onPress: deleteEverything },
         { label: 'Export first', onPress: openExportSheet },
