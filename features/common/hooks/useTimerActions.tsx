@@ -26,7 +26,7 @@ interface TimerActions {
   /** Offers to log the elapsed focus minutes, if there are any, before `onConfirm`. */
   confirmInterruption: (title: string, onConfirm: (interruption: Interruption) => void) => void;
   requestStopwatchStop: () => void;
-  /** Starts a focus phase on the task and opens the Focus tab. */
+  /** Starts the timer on the task, in its current mode, and opens the Focus tab. */
   requestFocusOnTask: (taskId: string) => void;
 }
 
